@@ -1,0 +1,83 @@
+import { LIMITS } from './limits.js';
+import { isFailure, isWeakSignal, settledAt } from './samples.js';
+import { midwayOutside, timeOutside } from './spans.js';
+import { touchesAnotherNetwork } from './timeline.js';
+
+/**
+ * The run's drops, in order, each { start, end, durationMs, open, cause }. The cause is link_lost,
+ * weak_signal, upstream, redirected or fallback. durationMs leaves out unobserved time.
+ */
+export function findDrops({ requests, signals, timeline, network, elapsedMs }) {
+  return troubleBetweenSuccesses(requests, linkReports(timeline))
+    .map((trouble) => ({ ...trouble, reports: trouble.reports.filter(isBorneOutBy(trouble.failures)) }))
+    .filter(({ failures, reports }) => reports.length > 0 || failures.length >= LIMITS.drop.failuresInARow)
+    .map((trouble) => {
+      const start = startOf(trouble, timeline.unobserved);
+      const end = trouble.after ? endOf(trouble, timeline.unobserved) : elapsedMs;
+      return {
+        start,
+        end,
+        durationMs: timeOutside(timeline.unobserved, start, end),
+        open: !trouble.after,
+        cause: causeOf(trouble, signals, network),
+      };
+    })
+    .filter((drop) => drop.durationMs > 0);
+}
+
+function linkReports(timeline) {
+  const losses = timeline.linkLosses.filter(({ start }) => !touchesAnotherNetwork(timeline, start, start));
+  return [
+    ...losses.map(({ start }) => ({ t: start, fallback: false })),
+    ...timeline.fallbacks.map(({ start }) => ({ t: start, fallback: true })),
+  ].sort((a, b) => a.t - b.t);
+}
+
+// All that goes wrong between two successes is one outage, however it was seen.
+function troubleBetweenSuccesses(requests, allReports) {
+  const found = [];
+  const waiting = [...allReports];
+  let before;
+  let failures = [];
+  const closeAt = (after) => {
+    const reports = [];
+    while (waiting.length > 0 && waiting[0].t <= (after?.t ?? Infinity)) reports.push(waiting.shift());
+    if (failures.length > 0 || reports.length > 0) {
+      found.push({ before, after, failures, reports });
+      failures = [];
+    }
+    before = after;
+  };
+  for (const request of requests) {
+    if (isFailure(request)) failures.push(request);
+    else closeAt(request);
+  }
+  closeAt(undefined);
+  return found;
+}
+
+// Phones report "disconnected" falsely, so such a report needs a failed request behind it.
+const isBorneOutBy = (failures) => (report) => report.fallback || failures.some(({ t }) => t >= report.t);
+
+function startOf({ before, failures: [failure], reports: [report] }, unobserved) {
+  if (report && (!failure || settledAt(failure) >= report.t))
+    return Math.min(report.t, failure?.t ?? Infinity);
+  return before ? midwayOutside(unobserved, before.t, failure.t) : 0;
+}
+
+const endOf = ({ after, failures, reports }, unobserved) =>
+  reports.length > 0 ? after.t : midwayOutside(unobserved, failures.at(-1).t, after.t);
+
+function causeOf({ failures, reports }, signals, network) {
+  if (reports.some((report) => report.fallback)) return 'fallback';
+  if (reports.length > 0) return wasWeakBefore(reports[0].t, signals, network) ? 'weak_signal' : 'link_lost';
+  return failures.some((failure) => failure.cause === 'redirected') ? 'redirected' : 'upstream';
+}
+
+function wasWeakBefore(t, signals, network) {
+  const last = signals.findLast((signal) => signal.t <= t);
+  return Boolean(last) && t - last.t <= LIMITS.drop.weakSignalWithinMs && isWeakSignal(last.value, network);
+}
+
+export const overlapsDrop = (sample, drops) =>
+  drops.some((drop) => sample.t <= drop.end && settledAt(sample) >= drop.start);
