@@ -39,3 +39,8 @@ export function parseRecipients(text) {
 }
 
 export const recipientList = (recipients) => recipients?.split(', ') ?? [];
+
+export function requireRecipients(text) {
+  const parsed = parseRecipients(text);
+  return parsed.value === null ? { error: 'Enter an email address.' } : parsed;
+}

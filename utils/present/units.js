@@ -4,6 +4,7 @@ import { DASH, MINUS, numeral, roundClearOfLimits, unitAfter, withUnit } from '.
 
 export const SPEED_DISPLAY_UNITS = ['Mbps', 'MB/s'];
 export const SIGNAL_DISPLAY_UNITS = ['dBm', 'bars'];
+export const DEFAULT_UNITS = { speedUnit: SPEED_DISPLAY_UNITS[0], wifiSignalUnit: SIGNAL_DISPLAY_UNITS[0] };
 
 const CONVERSIONS = {
   'MB/s': (mbps) => mbps / 8,

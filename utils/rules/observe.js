@@ -12,14 +12,15 @@ export function sortOutSamples(samples, network) {
   for (const sample of samples) {
     if (!touchesAnotherNetwork(timeline, sample.t, settledAt(sample))) taken[sample.kind]?.push(sample);
   }
-  return { timeline, ...taken };
+  return { timeline, taken };
 }
 
 export const countsAsSpeed = (download, drops) => download.value !== null && !overlapsDrop(download, drops);
 
 /** What the samples so far, in time order, show about the network. Live test and the verdict both read it. */
 export function observe({ network, samples, elapsedMs }) {
-  const { timeline, latency, download: downloads, signal } = sortOutSamples(samples, network);
+  const { timeline, taken } = sortOutSamples(samples, network);
+  const { latency, download: downloads, signal } = taken;
   const signals = signal.filter((sample) => sample.ok);
 
   const latencyFault = findLatencyServerFault(latency, downloads);
@@ -35,6 +36,7 @@ export function observe({ network, samples, elapsedMs }) {
     network,
     elapsedMs,
     timeline,
+    taken,
     drops,
     requests,
     scheduled,

@@ -26,8 +26,6 @@ export const untestedSlots = (runs) =>
     .filter(({ run }) => !run)
     .map(({ slot }) => slot);
 
-/** Of these slots, the one that is under way or comes soonest. */
-export function soonestSlot(slots, time, utcOffsetMin) {
-  const hour = getHours(shopClock(time, utcOffsetMin));
-  return slots.find((slot) => hour <= LIMITS.peakHours[slot][1]) ?? slots[0];
-}
+/** Of these slots, the one that is under way or comes soonest after a shopClock time. */
+export const soonestSlot = (slots, now) =>
+  slots.find((slot) => getHours(now) <= LIMITS.peakHours[slot][1]) ?? slots[0];
