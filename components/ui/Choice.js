@@ -1,0 +1,65 @@
+import { themedStyles } from '../../styles/theme.js';
+import { RADIUS, SPACE } from '../../styles/tokens.js';
+import { Column, Row } from './layout.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+/** One of a few options, each { value, label, detail? }. */
+export function Choice({ label, options, value, onChange }) {
+  const styles = useStyles();
+  return (
+    <Column gap="sm">
+      <Text variant="label">{label}</Text>
+      <Row role="radiogroup" aria-label={label} align="stretch">
+        {options.map((option) => {
+          const isChosen = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="radio"
+              aria-checked={isChosen}
+              onPress={() => onChange(option.value)}
+              style={[styles.option, isChosen && styles.chosen]}
+            >
+              <Text variant="label" color={isChosen ? 'brand' : 'text'} style={styles.centred}>
+                {option.label}
+              </Text>
+              {option.detail && (
+                <Text variant="caption" color="muted" style={styles.centred}>
+                  {option.detail}
+                </Text>
+              )}
+            </Touchable>
+          );
+        })}
+      </Row>
+    </Column>
+  );
+}
+
+export function Chip({ label, isChosen, ...props }) {
+  const styles = useStyles();
+  return (
+    <Touchable style={[styles.chip, isChosen && styles.chosenChip]} {...props}>
+      <Text variant="label" color={isChosen ? 'onSolid' : 'text'} numberOfLines={1}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => {
+  const outlined = { borderWidth: 1, borderColor: colors.hairline, backgroundColor: colors.card };
+  return {
+    option: { ...outlined, flex: 1, padding: SPACE.sm, borderRadius: RADIUS.control },
+    chosen: {
+      padding: SPACE.sm - 1,
+      borderWidth: 2,
+      borderColor: colors.brand,
+      backgroundColor: colors.brandTint,
+    },
+    centred: { textAlign: 'center' },
+    chip: { ...outlined, maxWidth: '100%', paddingHorizontal: SPACE.lg, borderRadius: RADIUS.pill },
+    chosenChip: { borderColor: colors.brandSolid, backgroundColor: colors.brandSolid },
+  };
+});

@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../styles/tokens.js';
+import { Icon } from './Icon.js';
+import { Column, Row } from './layout.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+export const goHome = () => router.dismissTo('/');
+
+const goBack = () => (router.canGoBack() ? router.back() : goHome());
+
+export function Header({ title, subtitle, action, onBack = goBack }) {
+  return (
+    <Row gap="xs">
+      <Touchable aria-label="Back" onPress={onBack} style={styles.back}>
+        <Icon name="back" color="brand" size={26} />
+      </Touchable>
+      <Column fill>
+        <Text variant="heading" role="heading" numberOfLines={1}>
+          {title}
+        </Text>
+        {subtitle && (
+          <Text variant="caption" color="muted" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      {action}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ back: { alignItems: 'center', marginLeft: -SPACE.md } });
