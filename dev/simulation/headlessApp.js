@@ -4,7 +4,7 @@ import { createServices } from '../../utils/services.js';
 import { createScriptedWorld } from './scriptedWorld.js';
 import { openSqlJsDatabase } from './sqlJsDatabase.js';
 import { createVirtualClock } from './virtualClock.js';
-import { playScenario } from './playScenario.js';
+import { testOf, untilIdle } from './scenarioTest.js';
 import { APP_VERSION } from '../project.js';
 
 function createMemoryStore() {
@@ -38,15 +38,29 @@ export async function createHeadlessApp(
     keyValueStore: createMemoryStore(),
     ...device,
   });
-  return { services, world, clock, db };
+  const { liveRun, results } = services;
+
+  /** Resolves to { run, finish }, where `finish` plays the rest and resolves to what was stored. */
+  async function start() {
+    await services.open();
+    world.follow(liveRun);
+    const run = await liveRun.start(testOf(scenario, services.settings));
+    const stored = untilIdle(liveRun);
+    async function finish() {
+      await clock.advance(Infinity, () => liveRun.store.getState().phase !== 'running');
+      await stored;
+      return { site: await results.getSite(run.siteId), ...(await results.getRun(run.id)) };
+    }
+    return { run, finish };
+  }
+
+  return { services, clock, db, start };
 }
 
-/** Runs a scenario through the real engine. Resolves to what was stored: { site, run, summary, events, samples }. */
+/** Runs a scenario through the real engine. Resolves to { site, run, summary, events, samples }, as stored. */
 export async function replay(scenario, options) {
-  const { services, world, db } = await createHeadlessApp(scenario, options);
-  await services.open();
-  const { id, siteId } = await playScenario(scenario, services, world);
-  const stored = { site: await services.results.getSite(siteId), ...(await services.results.getRun(id)) };
+  const { db, start } = await createHeadlessApp(scenario, options);
+  const stored = await (await start()).finish();
   if (!options?.database) db.close();
   return stored;
 }

@@ -10,7 +10,6 @@ export function createScriptedWorld(scenario, clock) {
   const conditions = createStore(() => ({ ...conditionsAt(scenario, 0), connected: true, away: false }));
   const vary = createJitter(scenario.line.jitter ?? 0, scenario.seed ?? 1);
   const upcoming = momentsOfChange(scenario);
-  const link = createFakeLink(conditions);
   let origin = 0;
 
   const msUntilChange = () => Math.max(0, (upcoming[0] ?? Infinity) + origin - clock.monotonicNow());
@@ -28,13 +27,7 @@ export function createScriptedWorld(scenario, clock) {
     clock,
     createProbe: () => createFakeProbe({ clock, line: { now: conditions.getState, msUntilChange, vary } }),
     appState: createFakeAppState(conditions),
-    link: {
-      ...link,
-      async signal() {
-        const { network, signal } = await link.signal();
-        return { network, signal: vary.signal(signal, conditions.getState().network) };
-      },
-    },
+    link: createFakeLink(conditions, ({ signal, network }) => vary.signal(signal, network)),
 
     follow(liveRun) {
       const unsubscribe = liveRun.store.subscribe(({ phase, run }) => {
