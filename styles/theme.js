@@ -1,4 +1,4 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { PALETTES } from './tokens.js';
 
 const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light');
@@ -14,4 +14,10 @@ export function themedStyles(build) {
   return function useStyles() {
     return sheets[useScheme()];
   };
+}
+
+/** The screen's width as its text feels it: half as much at 200% text size. */
+export function useTextRoom() {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale;
 }

@@ -21,7 +21,7 @@ export function EventLine({ type, tone, title, detail, clock, intoRun, children 
       <Column fill>
         <Row spread align="baseline">
           <Text variant="label">{title}</Text>
-          <Time>{clock}</Time>
+          {clock && <Time>{clock}</Time>}
         </Row>
         <Row spread align="baseline">
           <Text variant="caption" color="muted">

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { SPACE } from '../../styles/tokens.js';
 import { eventFilters, eventLine, logItems } from '../../utils/present/eventRows.js';
-import { Chip } from '../ui/Choice.js';
+import { Chip } from '../ui/Chip.js';
 import { Header } from '../ui/Header.js';
 import { Row } from '../ui/layout.js';
 import { Message } from '../ui/Message.js';
@@ -18,12 +18,13 @@ export function EventLogScreen({ report: { events, run, units, siteName } }) {
   const isClean = events.length === 0;
 
   const filters = (
-    <Row wrap role="radiogroup" aria-label="Type of event" style={{ marginBottom: SPACE.md }}>
+    <Row wrap role="radiogroup" aria-label="Type of event" style={{ rowGap: 0, marginBottom: SPACE.sm }}>
       {eventFilters(events).map(({ type, title, count }) => (
         <Chip
           key={title}
           role="radio"
-          label={`${title} ${count}`}
+          label={title}
+          count={count}
           isChosen={type === filter}
           aria-checked={type === filter}
           onPress={() => setFilter(type)}

@@ -21,7 +21,7 @@ export function LogItem({ item: { events, isOpen, isInside }, line, isFirst, isL
   }
   return (
     <Touchable aria-expanded={isOpen} onPress={onToggle} style={style}>
-      <EventLine {...line}>
+      <EventLine {...line} clock={null}>
         <Row gap="xs" style={styles.toggle}>
           <Text variant="badge" color="brand">
             {isOpen ? 'Hide' : 'Show each'}

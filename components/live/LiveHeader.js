@@ -31,14 +31,14 @@ export function LiveHeader({ run, view }) {
             {dotted(networkLabel(run.network), describeDuration(run.durationSec).name)}
           </Text>
         </Row>
-        <Row spread wrap gap="xs">
+        <Row gap="xs">
           <Row align="baseline" role="timer" accessible>
             <Text variant="countdown">{minutesAndSeconds(run.durationSec * 1000 - elapsedMs)}</Text>
             <Text variant="small" color="muted">
               left
             </Text>
           </Row>
-          <Row gap="xs" wrap aria-live="polite">
+          <Row gap="xs" wrap aria-live="polite" style={{ flex: 1, justifyContent: 'flex-end' }}>
             <Badge label={counted(drops, 'drop')} tone={drops > 0 ? 'no' : 'muted'} />
             <Badge {...view.status} />
           </Row>

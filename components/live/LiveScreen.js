@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useLiveView, useStopTest } from '../../hooks/useLiveRun.js';
 import { useUnits } from '../../hooks/useSettings.js';
 import { SPACE } from '../../styles/tokens.js';
+import { NEWEST_EVENTS } from '../../utils/present/liveView.js';
 import { Chart } from '../charts/Chart.js';
 import { Button } from '../ui/Button.js';
 import { Card } from '../ui/Card.js';
@@ -11,12 +12,15 @@ import { LiveHeader } from './LiveHeader.js';
 import { NewestEvents } from './NewestEvents.js';
 import { Notices } from './Notices.js';
 
-const CHART_HEIGHT = 72;
+const CHART_HEIGHT = 80;
 
 export function LiveScreen({ run }) {
   const units = useUnits();
   const view = useLiveView(run, units);
   const stop = useStopTest(run);
+  // Each banner takes the room of one event, so that the rest stays on one screen.
+  const banners = [view.openDrop, view.nothingAnswered, view.switchNotice].filter(Boolean).length;
+  const events = view.newestEvents.slice(0, Math.max(1, NEWEST_EVENTS - banners));
 
   return (
     <Screen
@@ -38,7 +42,7 @@ export function LiveScreen({ run }) {
             />
           ))}
         </Card>
-        <NewestEvents lines={view.newestEvents} />
+        <NewestEvents lines={events} />
       </Scroller>
     </Screen>
   );

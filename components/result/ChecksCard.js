@@ -1,9 +1,12 @@
 import { StyleSheet } from 'react-native';
+import { useTextRoom } from '../../styles/theme.js';
 import { Strip, StripLegend } from '../charts/Strip.js';
 import { Card, Divider, Heading } from '../ui/Card.js';
 import { StatusDisc } from '../ui/Disc.js';
 import { Column, Row } from '../ui/layout.js';
 import { Text } from '../ui/Text.js';
+
+const THREE_COLUMNS_FROM = 370;
 
 export function ChecksCard({ checks, strip }) {
   return (
@@ -30,6 +33,7 @@ export function ChecksCard({ checks, strip }) {
 }
 
 function Check({ label, measured, limit, tone, result }) {
+  const isStacked = useTextRoom() < THREE_COLUMNS_FROM;
   return (
     <>
       <Divider />
@@ -38,25 +42,27 @@ function Check({ label, measured, limit, tone, result }) {
         role="group"
         aria-label={`${label}: ${result}. Measured ${measured}, allowed ${limit}.`}
       >
-        <StatusDisc tone={tone} />
-        <Row spread wrap style={styles.finding}>
-          <Text variant="small" style={styles.label}>
-            {label}
-          </Text>
-          <Text variant="value" color={tone === 'no' ? 'no' : 'text'}>
+        <StatusDisc tone={tone} size={18} />
+        <Text variant="small" style={styles.label}>
+          {label}
+        </Text>
+        <Column style={isStacked ? styles.stacked : styles.beside}>
+          <Text variant="value" color={tone === 'no' ? 'no' : 'text'} style={styles.right}>
             {measured}
           </Text>
-        </Row>
-        <Text variant="caption" color="muted" style={styles.limit}>
-          {limit}
-        </Text>
+          <Text variant="caption" color="muted" style={[styles.right, !isStacked && styles.limit]}>
+            {limit}
+          </Text>
+        </Column>
       </Row>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  finding: { flex: 1, rowGap: 0, columnGap: 4 },
-  label: { flexGrow: 1, flexBasis: '45%' },
-  limit: { width: '26%', textAlign: 'right' },
+  label: { flex: 1, letterSpacing: -0.2 },
+  stacked: { maxWidth: '50%' },
+  beside: { flexDirection: 'row', alignItems: 'baseline' },
+  right: { textAlign: 'right' },
+  limit: { minWidth: 88, paddingLeft: 6 },
 });

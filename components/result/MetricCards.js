@@ -1,17 +1,17 @@
-import { useWindowDimensions } from 'react-native';
+import { useTextRoom } from '../../styles/theme.js';
 import { SPACE } from '../../styles/tokens.js';
 import { Reading } from '../charts/Reading.js';
 import { Card } from '../ui/Card.js';
 import { Column, Row } from '../ui/layout.js';
 import { Text } from '../ui/Text.js';
 
-const LARGE_TEXT = 1.3;
+const TWO_COLUMNS_FROM = 300;
 
 export function MetricCards({ metrics }) {
-  const { fontScale } = useWindowDimensions();
+  const room = useTextRoom();
   const style = {
     flexGrow: 1,
-    flexBasis: fontScale > LARGE_TEXT ? '100%' : '40%',
+    flexBasis: room < TWO_COLUMNS_FROM ? '100%' : '40%',
     gap: SPACE.sm,
     padding: SPACE.md,
   };

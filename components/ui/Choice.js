@@ -37,29 +37,20 @@ export function Choice({ label, options, value, onChange }) {
   );
 }
 
-export function Chip({ label, isChosen, ...props }) {
-  const styles = useStyles();
-  return (
-    <Touchable style={[styles.chip, isChosen && styles.chosenChip]} {...props}>
-      <Text variant="label" color={isChosen ? 'onSolid' : 'text'} numberOfLines={1}>
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
-
-const useStyles = themedStyles((colors) => {
-  const outlined = { borderWidth: 1, borderColor: colors.hairline, backgroundColor: colors.card };
-  return {
-    option: { ...outlined, flex: 1, padding: SPACE.sm, borderRadius: RADIUS.control },
-    chosen: {
-      padding: SPACE.sm - 1,
-      borderWidth: 2,
-      borderColor: colors.brand,
-      backgroundColor: colors.brandTint,
-    },
-    centred: { textAlign: 'center' },
-    chip: { ...outlined, maxWidth: '100%', paddingHorizontal: SPACE.lg, borderRadius: RADIUS.pill },
-    chosenChip: { borderColor: colors.brandSolid, backgroundColor: colors.brandSolid },
-  };
-});
+const useStyles = themedStyles((colors) => ({
+  option: {
+    flex: 1,
+    padding: SPACE.sm,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  chosen: {
+    padding: SPACE.sm - 1,
+    borderWidth: 2,
+    borderColor: colors.brand,
+    backgroundColor: colors.brandTint,
+  },
+  centred: { textAlign: 'center' },
+}));

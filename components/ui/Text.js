@@ -7,14 +7,19 @@ const variants = StyleSheet.create(TYPE);
 // Type that is large already would only crowd out the rest if it doubled.
 const LARGEST_SCALE = { verdict: 1.2, countdown: 1.3, title: 1.4 };
 
-export function Text({ variant = 'body', color = 'text', style, ...props }) {
+const keepUnitsOnTheLine = (text) =>
+  text.replace(/(\d) (?=(m?s|min|Mbps|[KM]B|dBm|bars?|drops?)\b)/g, '$1\u00A0');
+
+export function Text({ variant = 'body', color = 'text', style, children, ...props }) {
   const colors = useColors();
   return (
     <NativeText
       maxFontSizeMultiplier={LARGEST_SCALE[variant]}
       style={[styles.text, variants[variant], { color: colors[color] }, style]}
       {...props}
-    />
+    >
+      {typeof children === 'string' ? keepUnitsOnTheLine(children) : children}
+    </NativeText>
   );
 }
 

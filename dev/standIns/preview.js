@@ -30,7 +30,10 @@ export function createPreview() {
     outbox: createBrowserOutbox(controls),
   });
   const liveRun = player.wrap(core.liveRun);
-  const start = (scenario, startAt) => liveRun.start(testOf(scenario, core.settings), scenario, startAt);
+
+  /** Starts the test that `plan` describes: on that scenario, or over real HTTP if `scenario` is null. */
+  const start = (plan, scenario = plan, startAt) =>
+    liveRun.start(testOf(plan, core.settings), scenario, startAt);
 
   /** Runs each { scenario, startAt } through the engine at full speed. Resolves to the runs. */
   async function record(plans) {
@@ -38,7 +41,7 @@ export function createPreview() {
     controls.setState({ playSeconds: 0, holdAtSec: Infinity });
     const runs = [];
     for (const { scenario, startAt } of plans) {
-      runs.push(await start(scenario, startAt));
+      runs.push(await start(scenario, scenario, startAt));
       await untilIdle(liveRun);
     }
     controls.setState({ playSeconds });
@@ -48,6 +51,7 @@ export function createPreview() {
   return {
     controls,
     router,
+    start,
     record,
     services: { ...core, liveRun },
     loadSampleSites: () => record(sampleRuns(new Date())),

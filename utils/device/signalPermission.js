@@ -1,5 +1,7 @@
-import { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from 'expo-location';
 import { Platform } from 'react-native';
+
+// Loaded on use, because package.json keeps this module out of the iOS build.
+const location = () => require('expo-location');
 
 /** Location permission, which Android ties to signal readings. Coordinates are never read. */
 export function createSignalPermission(signalReader) {
@@ -9,9 +11,10 @@ export function createSignalPermission(signalReader) {
     /** granted, denied or undetermined; or unavailable where there is no signal to ask for. */
     async status(network) {
       if (Platform.OS !== 'android' || !readable.includes(network)) return 'unavailable';
-      return (await getForegroundPermissionsAsync()).status;
+      return (await location().getForegroundPermissionsAsync()).status;
     },
 
-    request: async () => ((await requestForegroundPermissionsAsync()).granted ? 'granted' : 'denied'),
+    request: async () =>
+      (await location().requestForegroundPermissionsAsync()).granted ? 'granted' : 'denied',
   };
 }

@@ -34,7 +34,11 @@ export function eventLine(events, run, units) {
   if (events.length === 1) return { ...line, title, detail: inUnits(detail, units) };
 
   const tally = [title, `${events.length} times`, worst?.(events)].filter(Boolean).join(', ');
-  return { ...line, title: inUnits(tally, units), detail: `The last at ${clockTime(run, events.at(-1).t)}.` };
+  return {
+    ...line,
+    title: inUnits(tally, units),
+    detail: `From ${line.clock} to ${clockTime(run, events.at(-1).t)}.`,
+  };
 }
 
 /** Groups repeats in a row. Every drop keeps a line of its own. */

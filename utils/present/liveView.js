@@ -10,7 +10,7 @@ import { chartSeries, latencyPoint, readingOf } from './charts/series.js';
 import { eventLine } from './eventRows.js';
 import { stripOf, troubleBands } from './strip.js';
 
-const NEWEST_EVENTS = 3;
+export const NEWEST_EVENTS = 3;
 
 /** What Live test shows of the samples so far. It does not depend on the clock, so a tick redraws none of it. */
 export function liveView(run, samples, units) {

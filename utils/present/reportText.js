@@ -7,7 +7,7 @@ export const reportSubject = ({ outcome, siteName }) =>
 const checkLine = ({ label, measured, limit, result }) =>
   result === 'skipped'
     ? `${label}: ${limit}`
-    : `${label}: ${measured}${result === 'failed' ? `, FAILED (allowed: ${limit})` : ''}`;
+    : `${label}: ${measured}${result === 'failed' ? `. FAILED, allowed: ${limit}` : ''}`;
 
 const metricLine = ({ kind, title, figures: [{ label, text }] }) =>
   `${kind ? `${title}, ${label.toLowerCase()}` : title}: ${text}`;

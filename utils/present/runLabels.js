@@ -1,6 +1,6 @@
 import { LIMITS } from '../rules/limits.js';
 import { peakResults, soonestSlot, untestedSlots } from '../rules/timeSlots.js';
-import { capitalised, networkLabel, slotHours } from '../rules/words/phrases.js';
+import { capitalised, networkLabel, slotHours, slotWithHours } from '../rules/words/phrases.js';
 import { elapsedOf, minutesAndSeconds } from './times.js';
 
 const NO_VERDICT = { tone: 'caution', word: 'No verdict' };
@@ -46,13 +46,12 @@ export const peakRows = (runs) =>
 
 /** The next peak time worth testing: one that is missing, or else one that got a NO. */
 export function peakSuggestion(runs, today) {
-  const describe = (slot) => `${slot} (${slotHours(slot)})`;
   const untested = soonestSlot(untestedSlots(runs), today);
-  if (untested) return `Test next: ${describe(untested)}.`;
+  if (untested) return `Test next: ${slotWithHours(untested)}.`;
   const failing = peakResults(runs).filter(({ run }) => run.verdict === 'no');
   const toRepeat = soonestSlot(
     failing.map(({ slot }) => slot),
     today,
   );
-  return toRepeat ? `After a fix, test again: ${describe(toRepeat)}.` : 'All three peak times passed.';
+  return toRepeat ? `After a fix, test again: ${slotWithHours(toRepeat)}.` : 'All three peak times passed.';
 }

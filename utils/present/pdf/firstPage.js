@@ -8,8 +8,8 @@ import { markup, trusted } from './html.js';
 import { table } from './table.js';
 
 const LONG_NAME = 30;
-const LINE = { characters: 100, height: 18 };
-const CHART_HEIGHT = { least: 40, most: 104, shared: 400 };
+const LINE = { characters: 108, height: 18 };
+const CHART_HEIGHT = { least: 40, most: 116, shared: 410 };
 
 // The charts give way to long advice, so that the page always fits on Letter, the shorter paper.
 function chartHeight({ reason, advice }) {

@@ -1,95 +1,83 @@
 import { groups, sum } from 'd3-array';
 import { failedChecks } from '../checks.js';
+import { LIMITS } from '../limits.js';
 import { settledAt } from '../samples.js';
-import { capitalised, listed, networkLabel, slotHours, times } from './phrases.js';
+import { capitalised, listed, NETWORK_NAMES, slotWithHours, times } from './phrases.js';
 import { lengthOfTime, quantity } from './quantities.js';
 import { CHECK_SUBJECTS } from './reasons.js';
 import { remediesFor } from './remedies.js';
 
-/** What to do after a completed run, most important first. */
-export function adviceForVerdict({ checks, figures, observation, slotsToTest }) {
-  const remedies = remediesFor(observation.network);
+/** What to do after a completed run, most important first. Findings that share a remedy share a sentence. */
+export function adviceForVerdict({ checks, observation, slotsToTest }) {
   const failed = failedChecks(checks);
-  const forChecks = (some) => checkAdvice(some, figures, remedies);
+  const dropsFailed = failed.some(({ id }) => id === 'drops');
+  const { switches } = observation.timeline;
+  const remedies = remediesFor(observation.network);
+
+  const findings = observation.nothingAnswered
+    ? [{ fact: 'every request failed', remedy: 'noInternet' }]
+    : [
+        ...dropFindings(observation),
+        ...checkFindings(failed.length > 0 ? failed : checks.filter(({ close }) => close), dropsFailed),
+      ];
+  if (switches.length > 0) {
+    findings.push({ fact: `the phone changed network ${times(switches.length)}`, remedy: 'oneNetwork' });
+  }
+
   return [
-    ...dropAdvice(observation, remedies),
-    ...forChecks(failed),
-    ...missingReadingAdvice(failed, observation),
-    ...switchAdvice(observation.timeline.switches),
-    ...(failed.some(({ id }) => id === 'drops') ? [remedies.backup] : []),
-    ...(failed.length === 0 ? forChecks(checks.filter(({ close }) => close)) : []),
-    ...peakAdvice(slotsToTest),
-  ];
+    ...groups(findings, ({ remedy }) => remedy).map(
+      ([remedy, some]) => `${capitalised(listed(some.map(({ fact }) => fact)))}. ${remedies[remedy]}`,
+    ),
+    dropsFailed && remedies.backup,
+    slotsToTest.length > 0 &&
+      `Run the peak-time tests still missing: ${listed(slotsToTest.map(slotWithHours))}.`,
+  ].filter(Boolean);
 }
 
-function dropAdvice({ drops, downloads, network, nothingAnswered }, remedies) {
-  if (nothingAnswered) return [remedies.noInternet];
-
-  const name = networkLabel(network);
+function dropFindings({ drops, downloads, network }) {
+  const name = NETWORK_NAMES[network];
   const byCause = {
-    upstream: (tally) => `${name} stayed connected but the internet stopped ${tally}. ${remedies.upstream}`,
-    link_lost: (tally) => `${name} itself cut out ${tally}. ${remedies.link}`,
-    weak_signal: (tally) => `${name} cut out ${tally} after its signal turned weak. ${remedies.signal}`,
-    redirected: (tally) => `Requests were redirected ${tally}. ${remedies.signIn}`,
-    fallback: (tally) => `Wi-Fi gave way to mobile data ${tally}. ${remedies.link}`,
+    upstream: (tally) => ({
+      fact: `${name} stayed connected but the internet stopped ${tally}`,
+      remedy: 'upstream',
+    }),
+    link_lost: (tally) => ({ fact: `${name} itself cut out ${tally}`, remedy: 'link' }),
+    weak_signal: (tally) => ({ fact: `${name} cut out ${tally} on a weak signal`, remedy: 'signal' }),
+    redirected: (tally) => ({ fact: `requests were redirected ${tally}`, remedy: 'signIn' }),
+    fallback: (tally) => ({ fact: `Wi-Fi gave way to mobile data ${tally}`, remedy: 'link' }),
   };
-  const advice = groups(drops, (drop) => drop.cause)
+  const findings = groups(drops, (drop) => drop.cause)
     .map(([cause, some]) => ({ cause, count: some.length, ms: sum(some, (drop) => drop.durationMs) }))
     .sort((a, b) => b.ms - a.ms)
     .map(({ cause, count, ms }) => byCause[cause](`${times(count)} (${lengthOfTime(ms)})`));
 
-  const gotThrough = (drop) => downloads.some((one) => one.ok && isWellInside(one, drop));
-  if (drops.some(gotThrough)) {
-    advice.push(
-      'A download got through during a drop, so the test server may share the blame. Test again first.',
-    );
-  }
-  return advice;
+  const gotThrough = drops.some((drop) => downloads.some((one) => one.ok && isWellInside(one, drop)));
+  return gotThrough
+    ? [...findings, { fact: 'a download got through during a drop', remedy: 'doubtServer' }]
+    : findings;
 }
 
-// A drop's edges are estimates, good to a few seconds.
-const EDGE_DOUBT_MS = 3000;
+const EDGE_DOUBT_MS = LIMITS.latency.everyMs / 2;
 const isWellInside = (sample, { start, end }) =>
   sample.t > start + EDGE_DOUBT_MS && settledAt(sample) < end - EDGE_DOUBT_MS;
 
 // Weak signal comes first, since it causes the others.
-function checkAdvice(checks, figures, remedies) {
-  const findings = {
-    signal: (value) => `signal averaged ${value}`,
-    failRate: (value) => `${value} of requests failed`,
-    latMedian: (value) => `a typical response took ${value}`,
-    latP95: (value) => `the slowest responses took ${value}`,
-    speed: (value) => `the slowest downloads ran at ${value}`,
-  };
-  const explainedByDrops = checks.some(({ id, status }) => id === 'drops' && status === 'fail');
-  return [
-    [['signal'], remedies.signal],
-    [['failRate'], explainedByDrops ? 'Fix the drops first, then test again.' : remedies.loss],
-    [['latP95', 'latMedian', 'speed'], remedies.congestion],
-  ].flatMap(([ids, remedy]) => {
-    const found = checks.filter(({ id, measured }) => ids.includes(id) && measured !== null);
-    if (found.length === 0) return [];
-    const facts = listed(found.map(({ id, measured, unit }) => findings[id](quantity(measured, unit))));
-    return [`${capitalised(facts)}${found[0].close ? ', which leaves little to spare' : ''}. ${remedy}`];
+const CHECK_FINDINGS = {
+  signal: { say: (value) => `the signal averaged ${value}`, remedy: 'signal' },
+  failRate: { say: (value) => `${value} of requests failed`, remedy: 'loss' },
+  latP95: { say: (value) => `the slowest responses took ${value}`, remedy: 'congestion' },
+  latMedian: { say: (value) => `typical latency was ${value}`, remedy: 'congestion' },
+  speed: { say: (value) => `the slowest downloads ran at ${value}`, remedy: 'congestion' },
+};
+
+const checkFindings = (checks, dropsFailed) =>
+  Object.entries(CHECK_FINDINGS).flatMap(([id, { say, remedy }]) => {
+    const check = checks.find((one) => one.id === id);
+    if (!check) return [];
+    if (check.measured === null)
+      return { fact: `${CHECK_SUBJECTS[id]} could not be measured`, remedy: 'retest' };
+    return {
+      fact: say(quantity(check.measured, check.unit)) + (check.close ? ' (close to the limit)' : ''),
+      remedy: id === 'failRate' && dropsFailed ? 'dropsFirst' : remedy,
+    };
   });
-}
-
-function missingReadingAdvice(failed, { nothingAnswered }) {
-  const missing = failed.filter(({ measured }) => measured === null).map(({ id }) => CHECK_SUBJECTS[id]);
-  if (missing.length === 0 || nothingAnswered) return [];
-  return [`There was no usable reading of ${listed(missing)}. Test again with the app open throughout.`];
-}
-
-const switchAdvice = (switches) =>
-  switches.length === 0
-    ? []
-    : [
-        `The phone changed network ${times(switches.length)}. Fix the terminal to one network, so that it cannot change in mid-payment.`,
-      ];
-
-function peakAdvice(slots) {
-  if (slots.length === 0) return [];
-  return [
-    `Run the peak-time tests still missing: ${listed(slots.map((slot) => `${slot} (${slotHours(slot)})`))}.`,
-  ];
-}

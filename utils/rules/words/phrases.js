@@ -23,6 +23,8 @@ export function slotHours(slot) {
   return `${first}:00–${last}:59`;
 }
 
+export const slotWithHours = (slot) => `${slot} (${slotHours(slot)})`;
+
 export function dropCause(cause, network) {
   const name = networkLabel(network);
   return {

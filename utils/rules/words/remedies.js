@@ -25,4 +25,14 @@ const MOBILE = {
   backup: 'Consider a terminal with a backup connection, such as a second SIM.',
 };
 
-export const remediesFor = (network) => (network === 'cellular' ? MOBILE : FIXED_LINE);
+const ANY_NETWORK = {
+  oneNetwork: 'Fix the terminal to one network, so that it cannot change in mid-payment.',
+  dropsFirst: 'Fix the drops first, then test again.',
+  doubtServer: 'The test server may share the blame, so test again before you call anyone.',
+  retest: 'Test again, with the app open throughout.',
+};
+
+export const remediesFor = (network) => ({
+  ...ANY_NETWORK,
+  ...(network === 'cellular' ? MOBILE : FIXED_LINE),
+});
