@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { addressesInFolder } from '../../utils/input/probeAddress.js';
 import { createServices } from '../../utils/services.js';
 import { createScriptedWorld } from './scriptedWorld.js';
@@ -6,6 +5,9 @@ import { openSqlJsDatabase } from './sqlJsDatabase.js';
 import { createVirtualClock } from './virtualClock.js';
 import { testOf, untilIdle } from './scenarioTest.js';
 import { APP_VERSION } from '../project.js';
+
+// From inside a promise job, the next tick comes only after every other such job. A turn of the event loop costs far more.
+const settle = () => new Promise((resolve) => process.nextTick(resolve));
 
 function createMemoryStore() {
   const items = new Map();
@@ -24,7 +26,7 @@ export async function createHeadlessApp(
   const clock = createVirtualClock({
     wallStart: new Date(startAt).getTime(),
     utcOffsetMin,
-    settle: setImmediate,
+    settle,
   });
   const world = createScriptedWorld(scenario, clock);
   const db = database ?? (await openSqlJsDatabase());

@@ -7,18 +7,26 @@ export async function openSqlJsDatabase(bytes) {
   const { Database } = await (loading ??= initSqlJs());
   const db = new Database(bytes);
 
-  return {
-    execAsync: async (sql) => db.exec(sql),
-    runAsync: async (sql, params) => void db.run(sql, params),
+  const statements = new Map();
 
-    async getFirstAsync(sql, params) {
-      const statement = db.prepare(sql, params);
-      try {
-        return statement.step() ? statement.getAsObject() : null;
-      } finally {
-        statement.free();
-      }
-    },
+  // The file lives in memory, so locking and journalling it would only slow a replay down.
+  db.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = MEMORY; PRAGMA synchronous = OFF;');
+
+  async function firstRow(sql, params) {
+    if (!statements.has(sql)) statements.set(sql, db.prepare(sql));
+    const statement = statements.get(sql);
+    try {
+      statement.bind(params);
+      return statement.step() ? statement.getAsObject() : null;
+    } finally {
+      statement.reset();
+    }
+  }
+
+  return {
+    execAsync: async (sql) => void db.run(sql),
+    runAsync: firstRow,
+    getFirstAsync: firstRow,
 
     async withTransactionAsync(task) {
       try {
@@ -32,7 +40,10 @@ export async function openSqlJsDatabase(bytes) {
     },
 
     /** The file as a relaunch would find it: an open transaction is rolled back. */
-    exportBytes: () => db.export(),
+    exportBytes() {
+      statements.clear();
+      return db.export();
+    },
     close: () => db.close(),
   };
 }

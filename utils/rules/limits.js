@@ -18,7 +18,8 @@ export const LIMITS = {
 
   // Drawing and saving happen late in each second, when any reading that could pass has come back.
   tick: { everyMs: 1000, offsetMs: 700 },
-  save: { everyMs: 2000 },
+  // With the latency deadline, this keeps every request within 5 s of the database.
+  save: { everyMs: 3000 },
 
   drop: { failuresInARow: 3, weakSignalWithinMs: 10_000 },
   server: { badTriesInARow: 3 },

@@ -1,4 +1,4 @@
-/** A run's samples in the order sent, and which of them the database still lacks. */
+/** A run's samples in the order sent, and which of them the database still lacks. `seq` numbers them as they came. */
 export function createSampleLog() {
   const inOrder = [];
   let unsaved = [];
@@ -9,7 +9,8 @@ export function createSampleLog() {
     add(sample) {
       // A slow request settles after quicker ones that were sent later.
       inOrder.splice(inOrder.findLastIndex(({ t }) => t <= sample.t) + 1, 0, sample);
-      unsaved.push({ ...sample, seq: inOrder.length });
+      sample.seq = inOrder.length;
+      unsaved.push(sample);
     },
 
     /** Hands the unsaved samples to `write`. They stay unsaved unless it succeeds. */

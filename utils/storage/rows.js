@@ -1,11 +1,14 @@
 // Many rows cross to and from SQLite as one JSON text, which costs far less than a native call per value.
 // Table and column names here always come from the code, never from the user.
 
-export async function insertRows(db, table, columns, rows) {
-  if (rows.length === 0) return;
-  const cells = columns.map((_, i) => `value ->> ${i}`);
-  await db.runAsync(`INSERT INTO ${table} (${columns}) SELECT ${cells} FROM json_each(?)`, [
-    JSON.stringify(rows.map((row) => columns.map((column) => row[column]))),
+/** `shared` holds the values of any further columns that are the same in every row. */
+export async function insertRows(db, table, columns, rows, shared = {}) {
+  const names = [...Object.keys(shared), ...columns];
+  const cells = [...Object.keys(shared).map(() => '?'), ...columns.map((_, i) => `value ->> ${i}`)];
+  const json = JSON.stringify(rows.map((row) => columns.map((column) => row[column])));
+  await db.runAsync(`INSERT INTO ${table} (${names}) SELECT ${cells} FROM json_each(?)`, [
+    ...Object.values(shared),
+    json,
   ]);
 }
 

@@ -14,14 +14,6 @@ const OF_RUN = 'WHERE runKey = (SELECT runKey FROM runs WHERE id = ?)';
 
 export const insertRun = (db, run) => insertRows(db, 'runs', RUN_COLUMNS, [run]);
 
-const insertForRun = (db, table, columns, runKey, rows) =>
-  insertRows(
-    db,
-    table,
-    ['runKey', 'seq', ...columns],
-    rows.map((row, seq) => ({ runKey, seq, ...row })),
-  );
-
 /** Adds the samples that a running run lacks. Resolves to its key, or to null if it has ended or is gone. */
 export async function appendSamples(db, runId, samples) {
   const run = await db.getFirstAsync(
@@ -31,7 +23,7 @@ export async function appendSamples(db, runId, samples) {
   );
   if (!run) return null;
   const missing = samples.filter(({ seq }) => seq > (run.savedUpTo ?? 0));
-  await insertForRun(db, 'samples', SAMPLE_COLUMNS, run.runKey, missing);
+  await insertRows(db, 'samples', ['seq', ...SAMPLE_COLUMNS], missing, { runKey: run.runKey });
   return run.runKey;
 }
 
@@ -39,7 +31,8 @@ export async function appendSamples(db, runId, samples) {
 export async function finishRun(db, { run, summary, events }, lastSamples) {
   const runKey = await appendSamples(db, run.id, lastSamples);
   if (runKey === null) return;
-  await insertForRun(db, 'events', EVENT_COLUMNS, runKey, events);
+  const numbered = events.map((event, seq) => ({ seq, ...event }));
+  await insertRows(db, 'events', ['seq', ...EVENT_COLUMNS], numbered, { runKey });
   await db.runAsync('INSERT INTO summaries (runKey, json) VALUES (?, ?)', [runKey, JSON.stringify(summary)]);
   await db.runAsync(
     'UPDATE runs SET state = ?, verdict = ?, verdictReason = ?, endedAt = ? WHERE runKey = ?',
