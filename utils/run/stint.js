@@ -7,7 +7,7 @@ import { LIMITS } from '../rules/limits.js';
 export function createStint({ clock, now, from, until, onFrozen }) {
   const cancels = new Set();
   let ended = false;
-  let lastActiveAt = from;
+  let lastActiveAt = now();
 
   // After the phone has held the app up, a late answer or deadline says nothing about the network.
   const whileActive =
