@@ -3,7 +3,7 @@ import { parseProbeAddress } from '../input/probeAddress.js';
 import { SIGNAL_DISPLAY_UNITS, SPEED_DISPLAY_UNITS } from '../present/units.js';
 import { DURATIONS_SEC } from '../rules/limits.js';
 
-export const SETTINGS_KEY = 'tillworthy.settings.v1';
+const SETTINGS_KEY = 'tillworthy.settings.v1';
 
 const isText = (value) => typeof value === 'string' && value !== '';
 const isAddress = (value) => isText(value) && parseProbeAddress(value).value === value;

@@ -5,14 +5,22 @@ import { methodOf } from '../method.js';
 import { dotted, networkAndLength } from '../runLabels.js';
 import { clockTime, elapsedOf, formatInRun, utcOffsetLabel } from '../times.js';
 import { statusMark } from './drawings.js';
+import { adviceList } from './firstPage.js';
 import { markup } from './html.js';
 import { table, tight } from './table.js';
 
 const MOST_EVENT_LINES = 30;
+const MOST_NOTE_LINES = 5;
 const NONE = markup`<p class="muted">None.</p>`;
 
 const section = (title, body) => markup`<section><h2>${title}</h2>${body}</section>`;
 const unbroken = (content) => markup`<div class="whole">${content}</div>`;
+
+// A note of many short lines would take a page of its own.
+function compact(note) {
+  const lines = note.split(/\s*\n\s*/);
+  return lines.join(lines.length > MOST_NOTE_LINES ? ' / ' : '\n');
+}
 
 const figuresTable = ({ metrics }) =>
   table(
@@ -69,9 +77,11 @@ const methodTable = ({ run }) =>
   );
 
 /** The pages that an internet provider acts on. */
-export const evidence = (report) => [
+export const evidence = (report, { adviceCount }) => [
   markup`<p class="muted small"><bdi>${report.siteName}</bdi> · ${report.period}</p>`,
-  report.notes.map(({ label, text }) => section(label, markup`<p class="note">${text}</p>`)),
+  adviceCount < report.advice.length &&
+    section('What to do, continued', adviceList(report.advice.slice(adviceCount), adviceCount + 1)),
+  report.notes.map(({ label, text }) => section(label, markup`<p class="note">${compact(text)}</p>`)),
   unbroken(section('Figures', figuresTable(report))),
   section('Drops', dropsTable(report)),
   section('Other events', eventsTable(report)),

@@ -1,4 +1,3 @@
-import { sum } from 'd3-array';
 import { logoSvg } from '../../../styles/logo.js';
 import { marksLegend } from '../charts/shapes.js';
 import { dotted } from '../runLabels.js';
@@ -7,16 +6,8 @@ import { chartSvg, statusMark, stripDrawing, stripLegend } from './drawings.js';
 import { markup, trusted } from './html.js';
 import { table } from './table.js';
 
-const LONG_NAME = 30;
-const LINE = { characters: 108, height: 18 };
-const CHART_HEIGHT = { least: 40, most: 116, shared: 410 };
-
-// The charts give way to long advice, so that the page always fits on Letter, the shorter paper.
-function chartHeight({ reason, advice }) {
-  const lines = sum([reason, ...advice], (text) => Math.ceil(text.length / LINE.characters));
-  const height = Math.floor((CHART_HEIGHT.shared - lines * LINE.height) / 3);
-  return Math.min(CHART_HEIGHT.most, Math.max(CHART_HEIGHT.least, height));
-}
+export const adviceList = (advice, start = 1) =>
+  markup`<ol start="${start}">${advice.map((item) => markup`<li>${item}</li>`)}</ol>`;
 
 const checksTable = (checks) =>
   table(
@@ -29,9 +20,7 @@ const checksTable = (checks) =>
     'checks',
   );
 
-function chartFigures(report) {
-  const { charts, units } = report;
-  const height = chartHeight(report);
+function chartFigures({ charts, units }, height) {
   return charts.map(
     (chart) => markup`<figure>
       <b class="${chart.kind}">${chart.title}</b>
@@ -46,21 +35,21 @@ function chartFigures(report) {
 }
 
 /** The page that a merchant reads. */
-export function firstPage(report) {
+export function firstPage(report, { hasLongName, adviceCount, chartHeight }) {
   const { siteName, period, setting, outcome, reason, checks, advice, strip, charts, caveat } = report;
   return markup`<section class="first">
     <header>${trusted(logoSvg())}<b>Tillworthy</b><span class="muted">Card terminal network report</span></header>
-    <h1 class="${siteName.length > LONG_NAME && 'long'}"><bdi>${siteName}</bdi></h1>
+    <h1 class="${hasLongName && 'long'}"><bdi>${siteName}</bdi></h1>
     <p class="muted">${dotted(period, setting)}</p>
     <div class="verdict ${outcome.tone}">
       <b class="word">${outcome.word}</b>
       <div><b class="headline">${outcome.headline}</b><p>${reason}</p></div>
     </div>
     ${checks.length > 0 && checksTable(checks)}
-    ${advice.length > 0 && markup`<h2>What to do</h2><ol>${advice.map((item) => markup`<li>${item}</li>`)}</ol>`}
+    ${advice.length > 0 && markup`<h2>What to do${adviceCount < advice.length && ' (more on page 2)'}</h2>${adviceList(advice.slice(0, adviceCount))}`}
     <div class="between"><h2>The test, minute by minute</h2><span class="muted small">${stripLegend()}</span></div>
     ${stripDrawing(strip)}
-    ${chartFigures(report)}
+    ${chartFigures(report, chartHeight)}
     <footer class="muted small">
       ${marksLegend(charts)} ${caveat} Measured and analysed on the device. Figures, events and method follow.
     </footer>

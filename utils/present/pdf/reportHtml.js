@@ -2,11 +2,13 @@ import { reportSubject } from '../reportText.js';
 import { reportCss } from './css.js';
 import { evidence } from './evidence.js';
 import { firstPage } from './firstPage.js';
+import { fitFirstPage } from './firstPageFit.js';
 import { markup, trusted } from './html.js';
 
 /** The whole report as a page that loads nothing. `fonts` is { regular, bold }, each a TTF in base64. */
-export const reportHtml = (report, fonts) =>
-  markup`<!doctype html>
+export function reportHtml(report, fonts) {
+  const fit = fitFirstPage(report);
+  return markup`<!doctype html>
   <html lang="en">
     <head>
       <meta charset="utf-8">
@@ -14,5 +16,6 @@ export const reportHtml = (report, fonts) =>
       <title>${reportSubject(report)}</title>
       <style>${trusted(reportCss(fonts))}</style>
     </head>
-    <body>${firstPage(report)}${evidence(report)}</body>
+    <body>${firstPage(report, fit)}${evidence(report, fit)}</body>
   </html>`.text;
+}
