@@ -6,7 +6,8 @@ import { createProbeHost } from './probeHost.js';
 const LOOPBACK_NAMES = ['localhost', '127.0.0.1'];
 
 export const serveExport = (folder) => [
-  express.static(folder, { dotfiles: 'allow' }),
+  // Cached, since Chromium asks for the favicon on each navigation, even offline.
+  express.static(folder, { index: false, maxAge: '1h' }),
   (_request, response) => response.sendFile('index.html', { root: folder }),
 ];
 

@@ -39,7 +39,6 @@ export async function openSqlJsDatabase(bytes) {
       }
     },
 
-    /** The file as a relaunch would find it: an open transaction is rolled back. */
     exportBytes() {
       statements.clear();
       return db.export();

@@ -21,12 +21,15 @@ export function createVirtualClock({ wallStart, utcOffsetMin = 0, settle }) {
 
     jumpWallClock: (ms) => (wallOrigin += ms),
 
+    /** Time passes with no timer firing, as when the phone holds the app up. */
+    freeze: (ms) => (now += ms),
+
     async advance(ms, shouldStop = () => false) {
       const until = now + ms;
       await settle();
       while (!shouldStop() && timers[0]?.dueAt <= until) {
         const { dueAt, callback } = timers.shift();
-        now = dueAt;
+        now = Math.max(now, dueAt);
         callback();
         await settle();
       }
