@@ -19,6 +19,32 @@ describe('edges and causes', () => {
       [{ t: 101_300, endT: 107_300, cause: 'link_lost' }],
     ],
     ['a blink of the link is a drop', [fault('linkDown', 101.3, 0.3)], [{ durationMs: 300 }]],
+    [
+      'a late link report does not shorten an outage',
+      [fault('silent', 100.1, 9.7), fault('linkDown', 106.5, 3.3)],
+      [{ t: 102_500, endT: 109_800 }],
+    ],
+    [
+      'an early one is not dismissed',
+      [fault('linkStale', 101, 0.1), fault('linkDown', 101.1, 2.8)],
+      [{ cause: 'link_lost' }],
+    ],
+    [
+      'nor is one that nothing disproved',
+      [fault('silent', 295.1, 10), fault('linkStale', 298.2, 5)],
+      [{ durationMs: 1800 }],
+    ],
+    ['the warm-up hides no outage', [fault('silent', 0, 3.5)], [{ t: 0, endT: 3500 }]],
+    [
+      'nor does the one after a pause',
+      [fault('away', 90, 10.1), fault('silent', 100, 6.9)],
+      [{ endT: 106_500 }],
+    ],
+    [
+      'a download does not split a drop',
+      [fault('line', 50, 50, { rttMs: 2500, mbps: 4 })],
+      [{ t: 47_500, endT: 99_500 }],
+    ],
     ['a false blink is not', [fault('linkStale', 101.3, 0.02)], []],
     [
       'a link drop ends at the first success',
@@ -76,6 +102,16 @@ describe('network switches', () => {
     expect(eventsOf(result, 'network_switch').map(({ t }) => t)).toEqual([103_000, 142_000]);
     expect(eventsOf(result, 'drop')).toMatchObject([{ t: 101_000, endT: 142_000, cause: 'fallback' }]);
     expect(result.summary).toMatchObject({ latP95Ms: 40, dlMinMbps: 20, signalAvg: -58, signalMin: -58 });
+  });
+
+  test('a fallback in the first moment is not taken for a sign-in page', async () => {
+    const { summary } = await replay(quick([toMobile(0.01, 400)]));
+    expect(summary.advice[0]).toContain('Wi-Fi gave way to mobile data');
+  });
+
+  test('a fallback is not named as a cause of unobserved time', async () => {
+    const { run } = await replay(quick([toMobile(20, 5), fault('away', 100, 70)]));
+    expect(run.verdictReason).toContain('70 s went unobserved while the app was away. ');
   });
 
   test('a YES flags a switch too', async () => {

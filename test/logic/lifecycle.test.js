@@ -68,6 +68,39 @@ describe('leaving the app', () => {
   });
 });
 
+describe('a slow phone', () => {
+  test('that reports the background late still loses the whole absence', async () => {
+    const { setAppState, clock, finish } = await runInHand();
+    clock.freeze(100_000);
+    setAppState('background');
+    setAppState('active');
+    expect((await finish()).run.state).toBe('incomplete');
+  });
+
+  test('that is slow to notice an answer does not count that reading', async () => {
+    const { clock, finish } = await runInHand();
+    await clock.advance(4510);
+    clock.freeze(900);
+    expect(await finish()).toMatchObject({ summary: { counts: { latencies: 59, failures: 0 } }, events: [] });
+  });
+
+  test('does not let an old link reading undo a newer report', async () => {
+    let report;
+    let answerPoll;
+    const link = {
+      network: async () => 'wifi',
+      onChange: (listener) => (report = listener) && (() => {}),
+      signal: () => new Promise((resolve) => (answerPoll = resolve)),
+    };
+    const { clock, start } = await createHeadlessApp(quick(), { link });
+    const { finish } = await start();
+    await clock.advance(100_010);
+    report('cellular');
+    answerPoll({ network: 'wifi', signal: -58 });
+    expect(eventsOf(await finish(), 'network_switch')).toHaveLength(1);
+  });
+});
+
 describe('starting and finishing', () => {
   test('double taps make one run and one finish, and the screen stays awake for just that long', async () => {
     const letSleep = jest.fn();

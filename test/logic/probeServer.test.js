@@ -59,6 +59,11 @@ test('three good downloads with no latency answer fail the run, and charge the s
   expect({ ...summary, events }).toMatchObject({ drops: 0, failRatePct: 0, events: [] });
 });
 
+test('a latency address that only times out does not clear the site', async () => {
+  const { summary } = await replay(quick([], { line: { rttMs: 2500 } }));
+  expect(summary.advice[0]).toContain('or this network blocks it or is very slow');
+});
+
 test('one good download inside a drop raises a doubt about the server', async () => {
   const { summary } = await replay(quick([fault('refused', 50, 30, latency)]));
   expect(summary.advice.join(' ')).toContain('test server may share the blame');

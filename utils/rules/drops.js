@@ -1,15 +1,18 @@
 import { LIMITS } from './limits.js';
-import { isFailure, isWeakSignal, settledAt } from './samples.js';
+import { isBorneOut, linkReports } from './linkReports.js';
+import { isAnswered, isFailure, isWeakSignal, settledAt } from './samples.js';
 import { midwayOutside, timeOutside } from './spans.js';
-import { touchesAnotherNetwork } from './timeline.js';
 
 /**
  * The run's drops, in order, each { start, end, durationMs, open, cause }. The cause is link_lost,
  * weak_signal, upstream, redirected or fallback. durationMs leaves out unobserved time.
  */
 export function findDrops({ requests, signals, timeline, network, elapsedMs }) {
-  return troubleBetweenSuccesses(requests, linkReports(timeline))
-    .map((trouble) => ({ ...trouble, reports: trouble.reports.filter(isBorneOutBy(trouble.failures)) }))
+  return troubleBetweenSuccesses(requests, linkReports(timeline, requests))
+    .map((trouble) => ({
+      ...trouble,
+      reports: trouble.reports.filter((report) => isBorneOut(report, trouble, timeline, elapsedMs)),
+    }))
     .filter(({ failures, reports }) => reports.length > 0 || failures.length >= LIMITS.drop.failuresInARow)
     .map((trouble) => {
       const start = startOf(trouble, timeline.unobserved);
@@ -23,14 +26,6 @@ export function findDrops({ requests, signals, timeline, network, elapsedMs }) {
       };
     })
     .filter((drop) => drop.durationMs > 0);
-}
-
-function linkReports(timeline) {
-  const losses = timeline.linkLosses.filter(({ start }) => !touchesAnotherNetwork(timeline, start, start));
-  return [
-    ...losses.map(({ start }) => ({ t: start, fallback: false })),
-    ...timeline.fallbacks.map(({ start }) => ({ t: start, fallback: true })),
-  ].sort((a, b) => a.t - b.t);
 }
 
 // All that goes wrong between two successes is one outage, however it was seen.
@@ -48,21 +43,26 @@ function troubleBetweenSuccesses(requests, allReports) {
     }
     before = after;
   };
-  for (const request of requests) {
+  requests.forEach((request, i) => {
     if (isFailure(request)) failures.push(request);
-    else closeAt(request);
-  }
+    else if (failures.length < LIMITS.drop.failuresInARow || !failsAgainUnanswered(requests, i))
+      closeAt(request);
+  });
   closeAt(undefined);
   return found;
 }
 
-// Phones report "disconnected" falsely, so such a report needs a failed request behind it.
-const isBorneOutBy = (failures) => (report) => report.fallback || failures.some(({ t }) => t >= report.t);
+// A request lost behind a moving download shows that the line is back, unless failures resume before any answer.
+function failsAgainUnanswered(requests, from) {
+  const next = requests.slice(from).find((request) => isAnswered(request) || isFailure(request));
+  return Boolean(next) && isFailure(next);
+}
 
 function startOf({ before, failures: [failure], reports: [report] }, unobserved) {
-  if (report && (!failure || settledAt(failure) >= report.t))
-    return Math.min(report.t, failure?.t ?? Infinity);
-  return before ? midwayOutside(unobserved, before.t, failure.t) : 0;
+  const firstFailureAt = failure?.t ?? Infinity;
+  if (report && firstFailureAt >= report.t - LIMITS.drop.inFlightMs)
+    return Math.min(report.t, firstFailureAt);
+  return before ? midwayOutside(unobserved, before.t, firstFailureAt) : 0;
 }
 
 const endOf = ({ after, failures, reports }, unobserved) =>

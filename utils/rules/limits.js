@@ -21,9 +21,11 @@ export const LIMITS = {
   // With the latency deadline, this keeps every request within 5 s of the database.
   save: { everyMs: 3000 },
 
-  drop: { failuresInARow: 3, weakSignalWithinMs: 10_000 },
+  drop: { failuresInARow: 3, inFlightMs: 500, weakSignalWithinMs: 10_000 },
   server: { badTriesInARow: 3 },
   unobserved: { maxMs: 60_000, frozenAfterMs: 1800 },
+  // A pulse this late shows that the phone, and not the line, delayed a reading.
+  pulse: { everyMs: 100, lateAfterMs: 350 },
 
   event: { highLatencyMs: 300, slowMbps: 1, weakBelowDbm: -75, weakAtBars: 1 },
   verdict: {

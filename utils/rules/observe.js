@@ -1,6 +1,6 @@
 import { findDrops, overlapsDrop } from './drops.js';
 import { LIMITS } from './limits.js';
-import { isAnswered, settledAt } from './samples.js';
+import { isAnswered, isFailure, settledAt } from './samples.js';
 import { findDownloadServerFault, findLatencyServerFault, isBadTry } from './serverFaults.js';
 import { timeInside } from './spans.js';
 import { readTimeline, touchesAnotherNetwork } from './timeline.js';
@@ -45,7 +45,11 @@ export function observe({ network, samples, elapsedMs }) {
     signals,
     latencies: scheduled.filter((request) => request.ok && !request.loaded),
     speeds: downloads.filter((download) => countsAsSpeed(download, drops)),
-    nothingAnswered: drops.length > 0 && !requests.some(isAnswered) && !downloads.some(isAnswered),
+    nothingAnswered:
+      requests.some(isFailure) &&
+      timeline.elsewhere.length === 0 &&
+      !requests.some(isAnswered) &&
+      !downloads.some(isAnswered),
     serverFault: findDownloadServerFault(downloads, badTries) ?? latencyFault,
     unobservedMs,
     tooLittleObserved: unobservedMs > LIMITS.unobserved.maxMs,

@@ -13,6 +13,7 @@ export function readTimeline(samples, testedNetwork) {
 
   return {
     pauses,
+    detours,
     switches: connections
       .map((link, i) => ({ t: link.t, from: connections[i - 1]?.network ?? testedNetwork, to: link.network }))
       .filter(({ from, to }) => from !== to),

@@ -1,6 +1,6 @@
 import { LIMITS } from '../rules/limits.js';
 import { sharedLineWith, wasQueuedBehind } from '../rules/ownLoad.js';
-import { isFailure, roundTo } from '../rules/samples.js';
+import { isFailure, isServerError, roundTo } from '../rules/samples.js';
 
 const { everyMs, deadlineMs, suspectAfterMs, watchEveryMs } = LIMITS.latency;
 
@@ -20,6 +20,7 @@ export function createLatencySampler({ probe, record, latestDownload }) {
 
     function send({ watch }) {
       const sentAt = stint.now();
+      const wasHeldUp = watch ? null : stint.takePulse();
       const cancelSuspicion = stint.after(suspectAfterMs, () => {
         if (!isLoaded({ cause: 'timeout' }, sentAt)) startWatching();
       });
@@ -33,7 +34,8 @@ export function createLatencySampler({ probe, record, latestDownload }) {
           tookMs: Math.round(stint.now() - sentAt),
           cause: result.cause,
           status: result.status,
-          watch,
+          // An answer that the phone was slow to notice still shows that the line is up, but enters no figure.
+          watch: watch || (wasHeldUp() && !result.cause),
           loaded: isLoaded(result, sentAt),
         };
         record(sample);
@@ -52,10 +54,11 @@ export function createLatencySampler({ probe, record, latestDownload }) {
 
     function startWatching() {
       watching = true;
-      fillSlot(Math.floor(stint.now() / watchEveryMs) * watchEveryMs);
+      const slotAt = Math.floor(stint.now() / watchEveryMs) * watchEveryMs;
+      if (slotAt >= stint.from) fillSlot(slotAt);
     }
 
-    const onceWarm = warmUp(stint, ask);
+    const onceWarm = warmUp(stint, ask, startWatching);
     stint.every({ everyMs: watchEveryMs }, fillSlot);
 
     return {
@@ -72,13 +75,18 @@ export function createLatencySampler({ probe, record, latestDownload }) {
  * Opens the connection with an unrecorded request, and returns a function that holds a reading back until that is
  * done. The request outlives the wait, so that a slow handshake is not cut off and started over.
  */
-function warmUp(stint, ask) {
+function warmUp(stint, ask, onTrouble) {
   let waiting = [];
   const release = () => {
     waiting?.forEach((send) => send());
     waiting = null;
   };
-  stint.request(everyMs, ask, release);
+  const cancelSuspicion = stint.after(suspectAfterMs, onTrouble);
+  stint.request(everyMs, ask, (result) => {
+    cancelSuspicion();
+    if (result.cause && !isServerError(result)) onTrouble();
+    release();
+  });
   stint.after(deadlineMs, release);
   return (send) => (waiting ? waiting.push(send) : send());
 }

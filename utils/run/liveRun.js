@@ -42,18 +42,22 @@ export function createLiveRun(services) {
     let saveDueAt = 0;
 
     function record(sample) {
+      if (sample.t >= run.durationSec * 1000) return;
       log.add(sample);
       earlyEnd.note(sample);
       hasNews = true;
     }
 
-    async function saveSamples() {
+    async function saveSamples(elapsedMs) {
+      // Slow storage gets fewer, larger writes, and never a queue of them.
+      saveDueAt = Infinity;
       const saveFailed = await log
         .saveWith((samples) => results.appendSamples(run.id, samples))
         .then(
           () => false,
           () => true,
         );
+      saveDueAt = elapsedMs + LIMITS.save.everyMs - LIMITS.tick.everyMs / 2;
       if (!finishing) store.setState({ saveFailed });
     }
 
@@ -61,9 +65,7 @@ export function createLiveRun(services) {
       if (earlyEnd.isHopeless(elapsedMs)) return finish('measured');
       store.setState(hasNews ? { elapsedMs, samples: log.all() } : { elapsedMs });
       hasNews = false;
-      if (elapsedMs < saveDueAt) return;
-      saveDueAt = elapsedMs + LIMITS.save.everyMs - LIMITS.tick.everyMs / 2;
-      saveSamples();
+      if (elapsedMs >= saveDueAt) saveSamples(elapsedMs);
     }
 
     async function close(ending, knownElapsedMs) {

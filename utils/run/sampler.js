@@ -30,8 +30,8 @@ export function startSampler({ run, probe, link, appState, clock, readsSignal, r
     stint.every(LIMITS.tick, () => onTick(elapsed()));
   }
 
-  function pause(t, cause) {
-    stint.end();
+  function pause(cause) {
+    const t = Math.min(Math.round(stint.end()), durationMs);
     record({ t, kind: 'presence', value: null, ok: false, cause });
   }
 
@@ -41,8 +41,8 @@ export function startSampler({ run, probe, link, appState, clock, readsSignal, r
     measureFrom(t);
   }
 
-  function onFrozen(since) {
-    pause(Math.min(Math.round(since), durationMs), 'frozen');
+  function onFrozen() {
+    pause('frozen');
     resume();
   }
 
@@ -51,7 +51,7 @@ export function startSampler({ run, probe, link, appState, clock, readsSignal, r
   // "inactive" is Control Centre or a system dialog over an app that is still running.
   const unsubscribe = appState.onChange((state) => {
     if (state === 'background' && !comeBack) {
-      pause(elapsed(), 'away');
+      pause('away');
       comeBack = runClock.leave();
     } else if (state === 'active' && comeBack) {
       comeBack();

@@ -8,13 +8,14 @@ export function createStint({ clock, now, from, until, onFrozen }) {
   const cancels = new Set();
   let ended = false;
   let lastActiveAt = now();
+  const wasFrozen = () => now() - lastActiveAt > LIMITS.unobserved.frozenAfterMs;
 
   // After the phone has held the app up, a late answer or deadline says nothing about the network.
   const whileActive =
     (callback) =>
     (...args) => {
       if (ended) return;
-      if (now() - lastActiveAt > LIMITS.unobserved.frozenAfterMs) return onFrozen(lastActiveAt);
+      if (wasFrozen()) return onFrozen();
       lastActiveAt = now();
       callback(...args);
     };
@@ -64,11 +65,27 @@ export function createStint({ clock, now, from, until, onFrozen }) {
     );
   }
 
+  /** Starts a pulse. The returned function stops it, and says whether the app has just been held up. */
+  function takePulse() {
+    let beatAt;
+    let cancel;
+    (function beat() {
+      beatAt = now();
+      cancel = after(LIMITS.pulse.everyMs, beat);
+    })();
+    return () => {
+      cancel();
+      return now() - beatAt > LIMITS.pulse.lateAfterMs;
+    };
+  }
+
+  /** Returns the last moment that was really observed. */
   function end() {
     ended = true;
     cancels.forEach((cancel) => cancel());
     cancels.clear();
+    return wasFrozen() ? lastActiveAt : now();
   }
 
-  return { now, own, whileActive, after, every, request, end };
+  return { from, now, own, whileActive, after, every, request, takePulse, end };
 }

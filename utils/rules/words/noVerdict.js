@@ -1,4 +1,5 @@
 import { LIMITS } from '../limits.js';
+import { isServerError } from '../samples.js';
 import { ADDRESS_NAMES, counted, NETWORK_NAMES, serverBehaviour } from './phrases.js';
 import { lengthOfTime } from './quantities.js';
 
@@ -14,7 +15,7 @@ function unobserved(run, { timeline, unobservedMs }) {
       what: 'the app was away',
       remedy: 'Test again, and keep Tillworthy on screen until the countdown ends.',
     },
-    timeline.switches.length > 0 && {
+    timeline.detours.length > 0 && {
       what: `the phone was off ${name}`,
       remedy: `Keep the phone on one network: turn off every connection but ${name}, then test again.`,
     },
@@ -26,12 +27,18 @@ function unobserved(run, { timeline, unobservedMs }) {
   };
 }
 
+// Only an answer from the server itself clears the site for certain.
+function whoIsAtFault(evidence) {
+  if (isServerError(evidence)) return 'The fault lies with the test server, not with this site.';
+  return `Either the test server is down, or this network ${evidence.cause === 'timeout' ? 'blocks it or is very slow' : 'blocks it'}.`;
+}
+
 const EXPLANATIONS = {
   unobserved,
   server: (run, { serverFault: { server, evidence } }) => ({
     reason: `${SERVER_NAMES[server]} unreachable: it ${serverBehaviour(evidence)}.`,
     advice: [
-      `The fault lies with the test server, not with this site. Check the ${ADDRESS_NAMES[server]} in Settings, under Advanced, then test again.`,
+      `${whoIsAtFault(evidence)} Check the ${ADDRESS_NAMES[server]} in Settings, under Advanced, then test again.`,
     ],
   }),
   stopped: (run, observation) => ({
