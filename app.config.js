@@ -24,6 +24,7 @@ export default ({ config }) => ({
   scheme: 'tillworthy',
   platforms: ['android', 'ios'],
   icon: './assets/icon.png',
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   extra: { ...config.extra, probeUrl: readProbeUrl() },
   ios: {

@@ -32,7 +32,7 @@ export function useSiteDeletions(site) {
 export function useSiteForm(site, onDone) {
   const { results } = useServices();
   const form = useForm({ defaultValues: { name: site.name, note: site.note ?? '' } });
-  const mayDiscard = useDiscardGuard(form.formState.isDirty);
+  useDiscardGuard(form.formState.isDirty, onDone);
 
   const save = useAction(async ({ name, note }) => {
     try {
@@ -48,6 +48,5 @@ export function useSiteForm(site, onDone) {
     control: form.control,
     problem: save.problem,
     save: form.handleSubmit(save.run),
-    cancel: async () => (await mayDiscard()) && onDone(),
   };
 }

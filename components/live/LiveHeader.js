@@ -1,4 +1,5 @@
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useLiveRun } from '../../hooks/useLiveRun.js';
 import { liveProgress } from '../../utils/present/liveView.js';
 import { describeDuration, dotted } from '../../utils/present/runLabels.js';
@@ -19,6 +20,7 @@ export function LiveHeader({ run, view }) {
   const elapsedMs = useLiveRun('elapsedMs');
   const { strip, outage } = liveProgress(view, run, elapsedMs);
   const { length: drops } = view.drops;
+  useAnnouncement(view.status.label);
 
   return (
     <Column gap="sm">
@@ -38,7 +40,7 @@ export function LiveHeader({ run, view }) {
               left
             </Text>
           </Row>
-          <Row gap="xs" wrap aria-live="polite" style={{ flex: 1, justifyContent: 'flex-end' }}>
+          <Row gap="xs" wrap style={{ flex: 1, justifyContent: 'flex-end' }}>
             <Badge label={counted(drops, 'drop')} tone={drops > 0 ? 'no' : 'muted'} />
             <Badge {...view.status} />
           </Row>

@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLiveView, useStopTest } from '../../hooks/useLiveRun.js';
 import { useUnits } from '../../hooks/useSettings.js';
 import { SPACE } from '../../styles/tokens.js';
@@ -12,12 +13,20 @@ import { LiveHeader } from './LiveHeader.js';
 import { NewestEvents } from './NewestEvents.js';
 import { Notices } from './Notices.js';
 
-const CHART_HEIGHT = 80;
+const HEIGHT_BESIDE_CHARTS = 510;
+
+/** The charts share what the screen has left after the header, three events and Stop. */
+function useChartHeight() {
+  const { top, bottom } = useSafeAreaInsets();
+  const share = (useWindowDimensions().height - top - bottom - HEIGHT_BESIDE_CHARTS) / 3;
+  return Math.round(Math.min(104, Math.max(64, share)));
+}
 
 export function LiveScreen({ run }) {
   const units = useUnits();
   const view = useLiveView(run, units);
   const stop = useStopTest(run);
+  const chartHeight = useChartHeight();
   // Each banner takes the room of one event, so that the rest stays on one screen.
   const banners = [view.openDrop, view.nothingAnswered, view.switchNotice].filter(Boolean).length;
   const events = view.newestEvents.slice(0, Math.max(1, NEWEST_EVENTS - banners));
@@ -36,7 +45,7 @@ export function LiveScreen({ run }) {
               chart={chart}
               reading={view.readings[i]}
               units={units}
-              height={CHART_HEIGHT}
+              height={chartHeight}
               showsTimeAxis={chart.kind === 'latency'}
               isLive
             />

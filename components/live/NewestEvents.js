@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '../../styles/tokens.js';
 import { EventLine } from '../events/EventLine.js';
 import { Card } from '../ui/Card.js';
+import { Column } from '../ui/layout.js';
 import { Text } from '../ui/Text.js';
 
 export const NewestEvents = memo(function NewestEvents({ lines }) {
@@ -13,12 +14,19 @@ export const NewestEvents = memo(function NewestEvents({ lines }) {
         <EventLine key={i} {...line} />
       ))}
       {lines.length === 0 && (
-        <Text variant="small" color="muted">
-          No events so far. Drops and slow moments will be listed here.
-        </Text>
+        <Column gap="xs" style={styles.empty}>
+          <Text variant="label">No events so far</Text>
+          <Text variant="caption" color="muted" style={styles.centred}>
+            Drops and slow moments will be listed here. Leave the phone where it is, with this screen open.
+          </Text>
+        </Column>
       )}
     </Card>
   );
 }, isEqual);
 
-const styles = StyleSheet.create({ card: { gap: SPACE.sm, paddingVertical: SPACE.md } });
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: SPACE.sm, paddingVertical: SPACE.md },
+  empty: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  centred: { textAlign: 'center', maxWidth: 300 },
+});

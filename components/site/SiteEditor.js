@@ -7,7 +7,7 @@ import { Screen } from '../ui/Screen.js';
 import { Scroller } from '../ui/Scroller.js';
 
 export function SiteEditor({ site, firstField, onDone }) {
-  const { control, problem, save, cancel } = useSiteForm(site, onDone);
+  const { control, problem, save } = useSiteForm(site, onDone);
   const footer = (
     <>
       <Problem text={problem} />
@@ -15,7 +15,7 @@ export function SiteEditor({ site, firstField, onDone }) {
     </>
   );
   return (
-    <Screen header={<Header title="Name and note" onBack={cancel} />} footer={footer}>
+    <Screen header={<Header title="Name and note" />} footer={footer}>
       <Scroller gap="lg">
         <SiteNameField control={control} autoFocus={firstField === 'name'} onSubmitEditing={save} />
         <NoteField

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useColors } from '../../styles/theme.js';
 import { RADIUS, SPACE } from '../../styles/tokens.js';
 import { Icon } from './Icon.js';
@@ -10,6 +11,7 @@ const ICONS = { yes: 'check', brand: 'info', muted: 'info', caution: 'alert', no
 /** Draws nothing without a `text`. */
 export function Banner({ tone = 'caution', icon = ICONS[tone], title, text, role, children }) {
   const colors = useColors();
+  useAnnouncement(role && text);
   if (!text) return null;
   return (
     <Row

@@ -1,6 +1,7 @@
 import { use, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { TextInput } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { themedStyles, useColors } from '../../styles/theme.js';
 import { FONTS, RADIUS, SPACE } from '../../styles/tokens.js';
 import { Column } from './layout.js';
@@ -42,6 +43,7 @@ export function Field({ control, name, parse, label, hint, children, ...inputPro
   } = useController({ control, name, rules: { validate } });
   const keepInView = use(KeepInView);
   const frame = useRef(null);
+  useAnnouncement(error?.message);
 
   return (
     <Column gap="sm" ref={frame} collapsable={false}>

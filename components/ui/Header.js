@@ -10,10 +10,10 @@ export const goHome = () => router.dismissTo('/');
 
 const goBack = () => (router.canGoBack() ? router.back() : goHome());
 
-export function Header({ title, subtitle, action, onBack = goBack }) {
+export function Header({ title, subtitle, action }) {
   return (
     <Row gap="xs">
-      <Touchable aria-label="Back" onPress={onBack} style={styles.back}>
+      <Touchable aria-label="Back" onPress={goBack} style={styles.back}>
         <Icon name="back" color="brand" size={26} />
       </Touchable>
       <Column fill>

@@ -47,6 +47,7 @@ async function storedResults(app, visit) {
   await show(`/sites/${runs.cellar.siteId}`, 'site-long-name', 'Peak times');
   await app.press('Rename');
   await visit('site-edit', 'Name and note');
+  await app.press('Back');
   await show(`/runs/${runs.cafeLunch.id}`, 'result-no', 'Not ready for a card terminal');
   await show(`/runs/${runs.stall.id}`, 'result-yes', 'Ready for a card terminal');
   await show(`/runs/${runs.cellar.id}`, 'result-many-faults', 'Not ready for a card terminal');

@@ -21,6 +21,13 @@ test.describe('Live test', () => {
     await expect(page.getByRole('img', { name: /^Latency chart\. From/ })).toBeVisible();
   });
 
+  test('Back asks as Stop does', async ({ app, page }) => {
+    await app.playUntil(quick(), 30);
+    await page.goBack();
+    await app.answer('Stop test');
+    await expect(app.text('The test was stopped after 30 s')).toBeVisible();
+  });
+
   test("a confirmation left open past the countdown's end does no harm", async ({ app }) => {
     await app.playUntil(quick(), 290);
     await app.press('Stop');

@@ -23,6 +23,7 @@ test('the printer gets the HTML on A4, and the file gets its name', async () => 
   expect(await print('Tillworthy-Kiosk.pdf')).toBe('cache/reports/Tillworthy-Kiosk.pdf');
   expect(printToFileAsync).toHaveBeenCalledWith({
     html: '<p>Report</p>',
+    textZoom: 100,
     width: 595,
     height: 842,
     margins: { top: 36, right: 36, bottom: 36, left: 36 },

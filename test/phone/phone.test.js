@@ -23,7 +23,7 @@ jest.mock('expo-keep-awake', () => ({
 }));
 // It offers no way to read coordinates, so a test would fail if the app tried.
 jest.mock('expo-location', () => ({
-  getForegroundPermissionsAsync: async () => ({ status: 'undetermined' }),
+  getForegroundPermissionsAsync: async () => ({ status: 'denied', canAskAgain: true }),
   requestForegroundPermissionsAsync: async () => ({ granted: false }),
 }));
 jest.mock('expo-sqlite', () => ({}));
@@ -68,7 +68,7 @@ describe('the link', () => {
   });
 });
 
-test('location is asked for only where signal can be read', async () => {
+test('location is asked for, also after a one-time grant, only where signal can be read', async () => {
   const onAndroid = Platform.OS === 'android' ? 'undetermined' : 'unavailable';
   expect(await createSignalPermission({}).status('cellular')).toBe(onAndroid);
   expect(await createSignalPermission(null).status('wifi')).toBe(onAndroid);

@@ -80,6 +80,13 @@ test('going back from Live test asks as Stop does', async () => {
   expect(await screen.findByText('The test is incomplete')).toBeOnTheScreen();
 });
 
+test('going back from the editor returns to the site', async () => {
+  show(`/sites/${run.siteId}`);
+  fireEvent.press(await screen.findByText('Rename'));
+  await act(async () => router.back());
+  expect(screen.getByText('Peak times')).toBeOnTheScreen();
+});
+
 test('a screen reader can delete a run', async () => {
   show(`/sites/${run.siteId}`);
   fireEvent(await screen.findByText(/Wi-Fi · 5 min/), 'accessibilityAction', {

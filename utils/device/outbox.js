@@ -33,7 +33,8 @@ export const outbox = {
     const { width, height, margin } = PAPER;
     // iOS takes its margins from here, and Android from the page's CSS.
     const margins = { top: margin, right: margin, bottom: margin, left: margin };
-    const { uri } = await printToFileAsync({ html, width, height, margins });
+    // Without textZoom, Android would print in the phone's own text size.
+    const { uri } = await printToFileAsync({ html, width, height, margins, textZoom: 100 });
 
     const folder = new Directory(Paths.cache, REPORTS_FOLDER);
     folder.create();

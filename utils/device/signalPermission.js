@@ -11,7 +11,9 @@ export function createSignalPermission(signalReader) {
     /** granted, denied or undetermined; or unavailable where there is no signal to ask for. */
     async status(network) {
       if (Platform.OS !== 'android' || !readable.includes(network)) return 'unavailable';
-      return (await location().getForegroundPermissionsAsync()).status;
+      const { status, canAskAgain } = await location().getForegroundPermissionsAsync();
+      // An "only this time" that has run out reads as denied, though nobody refused.
+      return status === 'denied' && canAskAgain ? 'undetermined' : status;
     },
 
     request: async () =>

@@ -18,6 +18,7 @@ export function parseProbeAddress(text) {
   if (text.length > LENGTH_LIMIT) return { error: `Use at most ${LENGTH_LIMIT} characters.` };
   // Phone keyboards put a space after punctuation.
   const typed = text
+    .normalize('NFKC')
     .replace(/[\u200B-\u200F\uFEFF]/g, '')
     .trim()
     .replace(/\s*([:/.])\s*/g, '$1');
@@ -34,6 +35,8 @@ export function parseProbeAddress(text) {
     return { error: 'Use an address that starts with https://. Phones refuse unencrypted ones.' };
   }
   if (!isLoopback && !/[.:]/.test(hostname)) return NOT_AN_ADDRESS;
+  // The phone's URL parser leaves such a host as it is, so every answer would seem to come from another one.
+  if (/[^ -~]/.test(hostname)) return { error: 'Write the host in plain letters, or in its xn-- form.' };
   if (url.username || url.password) return { error: 'Use an address without a user name or password.' };
   return { value: `${protocol}//${url.host.toLowerCase()}${url.pathname}${url.search}` };
 }
