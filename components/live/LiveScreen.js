@@ -13,13 +13,13 @@ import { LiveHeader } from './LiveHeader.js';
 import { NewestEvents } from './NewestEvents.js';
 import { Notices } from './Notices.js';
 
-const HEIGHT_BESIDE_CHARTS = 510;
+const HEIGHT_BESIDE_CHARTS = 532;
 
 /** The charts share what the screen has left after the header, three events and Stop. */
 function useChartHeight() {
   const { top, bottom } = useSafeAreaInsets();
   const share = (useWindowDimensions().height - top - bottom - HEIGHT_BESIDE_CHARTS) / 3;
-  return Math.round(Math.min(104, Math.max(64, share)));
+  return Math.round(Math.min(200, Math.max(64, share)));
 }
 
 export function LiveScreen({ run }) {

@@ -9,7 +9,7 @@ import { Text } from '../ui/Text.js';
 
 export const NewestEvents = memo(function NewestEvents({ lines }) {
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, lines.length === 0 && styles.empty]}>
       {lines.map(({ intoRun, ...line }, i) => (
         <EventLine key={i} {...line} />
       ))}
@@ -17,7 +17,7 @@ export const NewestEvents = memo(function NewestEvents({ lines }) {
         <Column gap="xs" style={styles.empty}>
           <Text variant="label">No events so far</Text>
           <Text variant="caption" color="muted" style={styles.centred}>
-            Drops and slow moments will be listed here. Leave the phone where it is, with this screen open.
+            Drops and slow moments will be listed here. Leave the phone in place, on this screen.
           </Text>
         </Column>
       )}
@@ -26,7 +26,7 @@ export const NewestEvents = memo(function NewestEvents({ lines }) {
 }, isEqual);
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: SPACE.sm, paddingVertical: SPACE.md },
+  card: { gap: SPACE.sm, paddingVertical: SPACE.md },
   empty: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   centred: { textAlign: 'center', maxWidth: 300 },
 });

@@ -21,7 +21,7 @@ function createMemoryStore() {
 /** The app's services in Node, on a scenario's world and an in-memory database. `device` overrides any of them. */
 export async function createHeadlessApp(
   scenario,
-  { startAt = Date.now(), utcOffsetMin, database, ...device } = {},
+  { startAt = scenario.startAt ?? Date.now(), utcOffsetMin, database, ...device } = {},
 ) {
   const clock = createVirtualClock({
     wallStart: new Date(startAt).getTime(),

@@ -34,6 +34,7 @@ const scenarioSchema = z.object({
   network,
   site: z.object({ name: z.string().min(1), note: z.string().nullish() }).optional(),
   seed: z.int().optional(),
+  startAt: z.iso.datetime({ offset: true }).optional(),
   line: line.extend({ jitter: amount.max(1).optional() }),
   faults: z.array(fault).default([]),
 });

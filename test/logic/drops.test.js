@@ -38,7 +38,7 @@ describe('edges and causes', () => {
     [
       'nor does the one after a pause',
       [fault('away', 90, 10.1), fault('silent', 100, 6.9)],
-      [{ endT: 106_500 }],
+      [{ t: 100_100, endT: 106_500 }],
     ],
     [
       'a download does not split a drop',

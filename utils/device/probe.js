@@ -8,7 +8,7 @@ const hostOf = (address) => new URL(address).host.toLowerCase();
  * { cause, status? }. Neither rejects, and the caller ends a slow request through `signal`.
  */
 export function createProbe({ latencyUrl, testFileUrl }, { clock, newId, headers }) {
-  async function get(url, { signal, maxBytes, refuseHtml, onProgress }) {
+  async function get(url, { signal, responseType, maxBytes, refuseHtml, onProgress }) {
     const controller = new AbortController();
     const cutOff = () => controller.abort();
     signal.addEventListener('abort', cutOff);
@@ -31,16 +31,15 @@ export function createProbe({ latencyUrl, testFileUrl }, { clock, newId, headers
         adapter: 'xhr',
         params,
         headers: { 'Cache-Control': 'no-cache, no-store', ...headers },
-        // A blob stays on the native side, where an array buffer would be decoded inside the timed span.
-        responseType: 'blob',
+        responseType,
         withCredentials: false,
         withXSRFToken: false,
         validateStatus: null,
         signal: controller.signal,
         onDownloadProgress,
       });
-      const result = received(data?.size ?? 0);
-      data?.close?.();
+      const result = received(data.size ?? data.length);
+      data.close?.();
       return faultIn(request, url, refuseHtml) ?? result;
     } catch {
       return earlyResult ?? { cause: 'unreachable' };
@@ -50,14 +49,21 @@ export function createProbe({ latencyUrl, testFileUrl }, { clock, newId, headers
   return {
     async latency({ signal }) {
       const { maxBytes } = LIMITS.latency;
-      const result = await get(latencyUrl, { signal, maxBytes });
+      const result = await get(latencyUrl, { signal, responseType: 'text', maxBytes });
       if (result.cause) return result;
       return result.bytes > maxBytes ? { cause: 'wrong_body' } : { ms: result.ms };
     },
 
     async download({ signal, onProgress }) {
       const { minBytes, maxBytes } = LIMITS.download;
-      const result = await get(testFileUrl, { signal, maxBytes, refuseHtml: true, onProgress });
+      // A blob stays on the native side, where an array buffer would be decoded inside the timed span.
+      const result = await get(testFileUrl, {
+        signal,
+        responseType: 'blob',
+        maxBytes,
+        refuseHtml: true,
+        onProgress,
+      });
       if (result.cause) return result;
       return result.bytes < minBytes
         ? { cause: 'wrong_body' }

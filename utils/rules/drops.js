@@ -1,7 +1,7 @@
 import { LIMITS } from './limits.js';
 import { isBorneOut, linkReports } from './linkReports.js';
 import { isAnswered, isFailure, isWeakSignal, settledAt } from './samples.js';
-import { midwayOutside, timeOutside } from './spans.js';
+import { spanAround, timeOutside } from './spans.js';
 
 /**
  * The run's drops, in order, each { start, end, durationMs, open, cause }. The cause is link_lost,
@@ -58,15 +58,21 @@ function failsAgainUnanswered(requests, from) {
   return Boolean(next) && isFailure(next);
 }
 
+// An edge that falls in unobserved time moves to the side of it where the drop was seen.
+function midway(from, to, unobserved, side) {
+  const t = Math.round((from + to) / 2);
+  return spanAround(unobserved, t)?.[side] ?? t;
+}
+
 function startOf({ before, failures: [failure], reports: [report] }, unobserved) {
   const firstFailureAt = failure?.t ?? Infinity;
   if (report && firstFailureAt >= report.t - LIMITS.drop.inFlightMs)
     return Math.min(report.t, firstFailureAt);
-  return before ? midwayOutside(unobserved, before.t, firstFailureAt) : 0;
+  return before ? midway(before.t, firstFailureAt, unobserved, 'end') : 0;
 }
 
 const endOf = ({ after, failures, reports }, unobserved) =>
-  reports.length > 0 ? after.t : midwayOutside(unobserved, failures.at(-1).t, after.t);
+  reports.length > 0 ? after.t : midway(failures.at(-1).t, after.t, unobserved, 'start');
 
 function causeOf({ failures, reports }, signals, network) {
   if (reports.some((report) => report.fallback)) return 'fallback';

@@ -27,11 +27,4 @@ export const timeInside = (spans, from, to) =>
 
 export const timeOutside = (spans, from, to) => to - from - timeInside(spans, from, to);
 
-/** The moment halfway between two others, when time inside the ordered spans does not count. */
-export function midwayOutside(spans, from, to) {
-  let midway = from + timeOutside(spans, from, to) / 2;
-  for (const { start, end } of spans) {
-    if (end > from && start < midway) midway += Math.min(end, to) - Math.max(start, from);
-  }
-  return Math.round(midway);
-}
+export const spanAround = (spans, t) => spans.find(({ start, end }) => start < t && t < end);

@@ -55,7 +55,7 @@ function eventsTable({ events, run, units }) {
     [`Time (${utcOffsetLabel(run)})`, 'Into test', 'Event', 'Detail'],
     foldForPaper(others, run, MOST_EVENT_LINES)
       .map((fold) => eventLine(fold, run, units))
-      .map(({ clock, intoRun, title, detail }) => [clock, intoRun, title, detail]),
+      .map(({ clock, intoRun, title, detail }) => [clock, intoRun, tight(title), detail]),
   );
 }
 
