@@ -4,10 +4,10 @@ import { clockTime, runPeriod } from '../../utils/present/times.js';
 import { eventsOf, fault, quick, samplesOf, thorough } from '../support/scenarios.js';
 
 /** A run 100 s in, whose app state the test sets by hand. */
-async function runInHand() {
+async function runInHand(line) {
   let setAppState;
   const appState = { onChange: (listener) => (setAppState = listener) && (() => {}) };
-  const app = await createHeadlessApp(quick(), { appState });
+  const app = await createHeadlessApp(quick([], { line }), { appState });
   const { finish } = await app.start();
   await app.clock.advance(100_500);
   return { ...app, finish, setAppState };
@@ -77,8 +77,8 @@ describe('a slow phone', () => {
     expect((await finish()).run.state).toBe('incomplete');
   });
 
-  test('that is slow to notice an answer does not count that reading', async () => {
-    const { clock, finish } = await runInHand();
+  test.each([40, 150])('that is slow to notice a %i ms answer does not count that reading', async (rttMs) => {
+    const { clock, finish } = await runInHand({ rttMs });
     await clock.advance(4510);
     clock.freeze(900);
     expect(await finish()).toMatchObject({ summary: { counts: { latencies: 59, failures: 0 } }, events: [] });

@@ -4,7 +4,7 @@ import { isFailure, isServerError, roundTo } from '../rules/samples.js';
 
 const { everyMs, deadlineMs, suspectAfterMs, watchEveryMs } = LIMITS.latency;
 
-/** Sends the 5 s requests and, from the first sign of trouble, a watch request in every other second. */
+/** Sends the 5 s requests and, from the first sign of trouble, a watch request in each second between them. */
 export function createLatencySampler({ probe, record, latestDownload }) {
   let watching = false;
   let lastSlotAt = -Infinity;

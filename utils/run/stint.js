@@ -65,17 +65,19 @@ export function createStint({ clock, now, from, until, onFrozen }) {
     );
   }
 
-  /** Starts a pulse. The returned function stops it, and says whether the app has just been held up. */
+  /** Starts a pulse. The returned function stops it, and says whether the app was held up meanwhile. */
   function takePulse() {
-    let beatAt;
+    let beatAt = now();
     let cancel;
+    const isLate = () => now() - beatAt > LIMITS.pulse.lateAfterMs;
     (function beat() {
+      if (isLate()) return;
       beatAt = now();
       cancel = after(LIMITS.pulse.everyMs, beat);
     })();
     return () => {
-      cancel();
-      return now() - beatAt > LIMITS.pulse.lateAfterMs;
+      cancel?.();
+      return isLate();
     };
   }
 
