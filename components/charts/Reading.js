@@ -5,7 +5,7 @@ import { Text } from '../ui/Text.js';
 /** A large number with its unit. */
 export function Reading({ number, unit, remark }) {
   return (
-    <Row gap="xs" align="baseline">
+    <Row gap="xs" align="baseline" wrap style={{ maxWidth: '100%' }}>
       {remark && (
         <Text variant="time" color="muted" style={{ marginRight: SPACE.xs }}>
           {remark}

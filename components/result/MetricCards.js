@@ -1,11 +1,9 @@
 import { useTextRoom } from '../../styles/theme.js';
-import { SPACE } from '../../styles/tokens.js';
+import { SPACE, TWO_COLUMNS_FROM } from '../../styles/tokens.js';
 import { Reading } from '../charts/Reading.js';
 import { Card } from '../ui/Card.js';
 import { Column, Row } from '../ui/layout.js';
 import { Text } from '../ui/Text.js';
-
-const TWO_COLUMNS_FROM = 300;
 
 export function MetricCards({ metrics }) {
   const room = useTextRoom();

@@ -21,13 +21,15 @@ export function PeakChecklist({ runs, today }) {
           aria-label={`${name}, ${hours}: ${run ? `tested, ${result}` : result}`}
         >
           {run ? <Disc icon="check" tone="brand" size={TICK_SIZE} /> : <StatusDisc size={TICK_SIZE} />}
-          <Column fill>
-            <Text variant="label">{name}</Text>
-            <Text variant="time" color="muted">
-              {hours}
-            </Text>
-          </Column>
-          <Badge label={result} tone={tone} />
+          <Row spread wrap style={{ flex: 1 }}>
+            <Column>
+              <Text variant="label">{name}</Text>
+              <Text variant="time" color="muted">
+                {hours}
+              </Text>
+            </Column>
+            <Badge label={result} tone={tone} />
+          </Row>
         </Row>
       ))}
       <Banner tone="brand" icon="clock" text={peakSuggestion(runs, today)} />

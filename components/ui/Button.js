@@ -1,7 +1,7 @@
 import { Children } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { themedStyles, useColors } from '../../styles/theme.js';
-import { RADIUS, SPACE } from '../../styles/tokens.js';
+import { HEADER_TEXT_SCALE, RADIUS, SPACE } from '../../styles/tokens.js';
 import { Icon } from './Icon.js';
 import { Row } from './layout.js';
 import { Text } from './Text.js';
@@ -29,7 +29,12 @@ export function Button({ label, kind = 'secondary', icon, busy, disabled, onPres
     >
       {busy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && <Icon name={icon} color={color} size={18} />}
-      <Text variant="action" color={color} style={styles.label}>
+      <Text
+        variant="action"
+        color={color}
+        style={styles.label}
+        maxFontSizeMultiplier={kind === 'link' ? HEADER_TEXT_SCALE : undefined}
+      >
         {label}
       </Text>
     </Touchable>
@@ -49,6 +54,7 @@ export function ButtonRow({ children }) {
 const useStyles = themedStyles((colors) => ({
   button: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   boxed: {
+    width: '100%',
     minHeight: 48,
     padding: SPACE.sm,
     borderRadius: RADIUS.control,
@@ -59,5 +65,5 @@ const useStyles = themedStyles((colors) => ({
   primary: { minHeight: 52, backgroundColor: colors.brandSolid, borderColor: colors.brandSolid },
   disabled: { minHeight: 52, backgroundColor: colors.mutedTint },
   label: { textAlign: 'center' },
-  share: { flex: 1 },
+  share: { flex: 1, flexDirection: 'row' },
 }));

@@ -1,5 +1,5 @@
-import { themedStyles } from '../../styles/theme.js';
-import { RADIUS, SPACE } from '../../styles/tokens.js';
+import { themedStyles, useTextRoom } from '../../styles/theme.js';
+import { RADIUS, SPACE, TWO_COLUMNS_FROM } from '../../styles/tokens.js';
 import { Column, Row } from './layout.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
@@ -7,10 +7,11 @@ import { Touchable } from './Touchable.js';
 /** One of a few options, each { value, label, detail? }. */
 export function Choice({ label, options, value, onChange }) {
   const styles = useStyles();
+  const flexBasis = useTextRoom() < TWO_COLUMNS_FROM ? '100%' : '40%';
   return (
     <Column gap="sm">
       <Text variant="label">{label}</Text>
-      <Row role="radiogroup" aria-label={label} align="stretch">
+      <Row role="radiogroup" aria-label={label} align="stretch" wrap>
         {options.map((option) => {
           const isChosen = option.value === value;
           return (
@@ -19,7 +20,7 @@ export function Choice({ label, options, value, onChange }) {
               role="radio"
               aria-checked={isChosen}
               onPress={() => onChange(option.value)}
-              style={[styles.option, isChosen && styles.chosen]}
+              style={[styles.option, { flexBasis }, isChosen && styles.chosen]}
             >
               <Text variant="label" color={isChosen ? 'brand' : 'text'} style={styles.centred}>
                 {option.label}
@@ -39,7 +40,7 @@ export function Choice({ label, options, value, onChange }) {
 
 const useStyles = themedStyles((colors) => ({
   option: {
-    flex: 1,
+    flexGrow: 1,
     padding: SPACE.sm,
     borderRadius: RADIUS.control,
     borderWidth: 1,

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
-import { SPACE } from '../../styles/tokens.js';
+import { HEADER_TEXT_SCALE, SPACE } from '../../styles/tokens.js';
 import { Icon } from './Icon.js';
 import { Column, Row } from './layout.js';
 import { Text } from './Text.js';
@@ -17,11 +17,11 @@ export function Header({ title, subtitle, action }) {
         <Icon name="back" color="brand" size={26} />
       </Touchable>
       <Column fill>
-        <Text variant="heading" role="heading" numberOfLines={1}>
+        <Text variant="heading" role="heading" numberOfLines={1} maxFontSizeMultiplier={HEADER_TEXT_SCALE}>
           {title}
         </Text>
         {subtitle && (
-          <Text variant="caption" color="muted" numberOfLines={2}>
+          <Text variant="caption" color="muted" numberOfLines={2} maxFontSizeMultiplier={HEADER_TEXT_SCALE}>
             {subtitle}
           </Text>
         )}

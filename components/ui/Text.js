@@ -1,11 +1,11 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { useColors } from '../../styles/theme.js';
-import { TYPE } from '../../styles/tokens.js';
+import { HEADER_TEXT_SCALE, TYPE } from '../../styles/tokens.js';
 
 const variants = StyleSheet.create(TYPE);
 
 // Type that is large already would only crowd out the rest if it doubled.
-const LARGEST_SCALE = { verdict: 1.2, countdown: 1.3, title: 1.4 };
+const LARGEST_SCALE = { verdict: 1.2, countdown: HEADER_TEXT_SCALE, title: HEADER_TEXT_SCALE };
 
 const keepUnitsOnTheLine = (text) =>
   text.replace(/(\d) (?=(m?s|min|Mbps|[KM]B|dBm|bars?|drops?)\b)/g, '$1\u00A0');

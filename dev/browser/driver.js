@@ -10,7 +10,13 @@ export function createDriver(page, url) {
   const go = (path) => page.evaluate((href) => window.preview.router.push(href), path);
 
   return {
-    ...{ page, text, button, field, press, set, go },
+    page,
+    text,
+    button,
+    field,
+    press,
+    set,
+    go,
     choose: (name) => page.getByRole('radio', { name }).click(),
     answer: (name) => page.getByRole('dialog').getByRole('button', { name, exact: true }).click(),
     home: () => page.evaluate(() => window.preview.router.dismissTo('/')),

@@ -1,8 +1,8 @@
 // Like every parser in this folder, these return { value } or { error }.
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
-export const NAME_LIMIT = 60;
-export const NOTE_LIMIT = 500;
+const NAME_LIMIT = 60;
+const NOTE_LIMIT = 500;
 
 // The longest emoji take about 15 code units, so more than this per character is a pile of accents.
 const MOST_CODE_UNITS_PER_CHARACTER = 32;
@@ -23,7 +23,7 @@ export const siteNameKey = (name) =>
     .normalize('NFKC');
 
 /** Looser still, for searching: accents do not matter either. */
-export const searchKey = (text) =>
+const searchKey = (text) =>
   siteNameKey(text)
     .normalize('NFD')
     .replace(/[\u0300-\u036F]/g, '');

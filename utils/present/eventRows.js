@@ -6,7 +6,7 @@ import { inUnits } from './units.js';
 const valueOf = (event) => event.value;
 const totalLength = (events) => `${lengthOfTime(sum(events, (event) => event.durationMs))} in all`;
 
-export const EVENT_TYPES = {
+const EVENT_TYPES = {
   drop: { title: 'Drop', tone: 'no' },
   restore: { title: 'Back online', tone: 'yes' },
   network_switch: { title: 'Network switch', tone: 'caution' },
@@ -42,7 +42,7 @@ export function eventLine(events, run, units) {
 }
 
 /** Groups repeats in a row. Every drop keeps a line of its own. */
-export function foldRepeats(events) {
+function foldRepeats(events) {
   const folds = [];
   for (const event of events) {
     if (event.type !== 'drop' && folds.at(-1)?.[0].type === event.type) folds.at(-1).push(event);

@@ -3,7 +3,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { getHours } from 'date-fns/getHours';
 import { LIMITS } from './limits.js';
 
-export const PEAK_SLOTS = Object.keys(LIMITS.peakHours);
+const PEAK_SLOTS = Object.keys(LIMITS.peakHours);
 
 /** A date that reads as the clock on the shop's wall did, wherever the phone is now. */
 export const shopClock = (time, utcOffsetMin) => addMinutes(new UTCDateMini(time), utcOffsetMin);

@@ -3,7 +3,12 @@ import { RUN_LIST_COLUMNS } from './siteTable.js';
 
 const RUN_COLUMNS = [
   ...RUN_LIST_COLUMNS,
-  ...['note', 'verdictReason', 'signalAccess', 'probeHost', 'platform', 'appVersion'],
+  'note',
+  'verdictReason',
+  'signalAccess',
+  'probeHost',
+  'platform',
+  'appVersion',
 ];
 const SAMPLE_FLAGS = ['ok', 'watch', 'loaded', 'capped'];
 const SAMPLE_COLUMNS = ['t', 'kind', 'value', 'tookMs', 'cause', 'status', 'network', ...SAMPLE_FLAGS];

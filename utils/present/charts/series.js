@@ -5,11 +5,8 @@ import { isFailure, SIGNAL_UNITS } from '../../rules/samples.js';
 import { DASH } from '../../rules/words/quantities.js';
 import { showValue } from '../units.js';
 
-const NO_SIGNAL = {
-  denied: 'Not available without location permission',
-  unavailable: 'Not available on this device',
-  granted: 'Not available on this device',
-};
+const noSignalNotice = ({ signalAccess }) =>
+  `Not available ${signalAccess === 'denied' ? 'without location permission' : 'on this device'}`;
 
 const hasValue = (point) => point.value !== null;
 
@@ -26,7 +23,12 @@ export function latencyPoint(request) {
 export function chartSeries({ run, taken, drops, bands }) {
   const breaks = bands.map(({ start }) => ({ t: start, value: null }));
   const chart = (kind, title, unit, bound, limit, points) => ({
-    ...{ kind, title, unit, bound, limit, bands },
+    kind,
+    title,
+    unit,
+    bound,
+    limit,
+    bands,
     durationMs: run.durationSec * 1000,
     points: [...points, ...breaks].sort((a, b) => a.t - b.t),
   });
@@ -44,7 +46,7 @@ export function chartSeries({ run, taken, drops, bands }) {
   return [
     {
       ...chart('signal', 'Signal', signalUnit, 'min', signal[signalUnit], signals),
-      notice: isUnreadable ? NO_SIGNAL[run.signalAccess] : null,
+      notice: isUnreadable ? noSignalNotice(run) : null,
     },
     chart('download', 'Download', 'Mbps', 'min', dlP10Mbps, speeds),
     chart('latency', 'Latency', 'ms', 'max', latMedianMs, latencies),

@@ -54,7 +54,11 @@ function layOut(chart, { width, height, units }) {
 }
 
 const label = (text, x, y, textAnchor, colors) => ({
-  ...{ tag: 'text', text, x, y, textAnchor },
+  tag: 'text',
+  text,
+  x,
+  y,
+  textAnchor,
   fontSize: FONT_SIZE,
   fill: colors.muted,
 });

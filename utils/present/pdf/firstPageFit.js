@@ -3,7 +3,7 @@ import { cumsum } from 'd3-array';
 // Sizes are CSS pixels, chosen so that page one fits Letter, the shorter paper, with a little to spare.
 const LINE = { characters: 105, height: 19 };
 const CHART = { least: 60, most: 116 };
-const SHARED_HEIGHT = 410;
+const SHARED_HEIGHT = 445;
 const ONE_LINE_NAME = 24;
 
 const linesOf = (text) => Math.ceil(text.length / LINE.characters);
