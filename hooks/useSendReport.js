@@ -7,6 +7,7 @@ import { parseRecipients, recipientList } from '../utils/input/recipients.js';
 import { reportSubject, reportText } from '../utils/present/reportText.js';
 import { printReport } from '../utils/printReport.js';
 import { useAction } from './useAction.js';
+import { useDiscardGuard } from './useDiscardGuard.js';
 import { useSettings } from './useSettings.js';
 
 /** The recipient form, and the two ways of sending the PDF. */
@@ -19,6 +20,7 @@ export function useSendReport(report) {
   const { data: canMail = true } = useQuery({ queryKey: ['canMail'], queryFn: () => outbox.canMail() });
   const [isBuilding, setBuilding] = useState(false);
   const subject = reportSubject(report);
+  useDiscardGuard(form.formState.isDirty);
 
   const remember = useAction(settings.update, 'The address could not be remembered for next time.');
 
@@ -33,6 +35,7 @@ export function useSendReport(report) {
     send.run((pdfUri) => {
       const { value: recipients } = parseRecipients(typed);
       remember.run({ lastEmail: recipients });
+      form.reset({ recipients });
       return outbox.compose({
         recipients: recipientList(recipients),
         subject,

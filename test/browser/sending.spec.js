@@ -43,6 +43,8 @@ test('the last address is offered next, until the default changes', async ({ app
   await app.field('Send to').fill('a@shop.example; b@shop');
   await app.press('Open email');
   await expect(app.text('“b@shop” is not an email address')).toBeVisible();
+  await app.press('Back');
+  await app.answer('Keep editing');
   await app.field('Send to').fill('Office <A@shop.example>; b+till@shop.example');
   await app.press('Open email');
   await app.answer('Close');
