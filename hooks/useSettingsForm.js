@@ -22,7 +22,8 @@ export function useSettingsForm() {
   const { settings, results, createProbe, clock, about } = useServices();
   const form = useForm({ defaultValues: asTyped(settings.store.getState()) });
   const { isDirty } = form.formState;
-  const typedAddresses = useWatch({ control: form.control, name: ADDRESS_FIELDS }).join(' ');
+  const addressTexts = useWatch({ control: form.control, name: ADDRESS_FIELDS });
+  const typedAddresses = addressTexts.join(' ');
   const [confirmation, setConfirmation] = useState(null);
   useDiscardGuard(isDirty);
 
@@ -72,7 +73,8 @@ export function useSettingsForm() {
     save: isDirty ? form.handleSubmit(save.run) : null,
     confirmation: isDirty ? null : confirmation,
     problem: save.problem ?? choose.problem ?? deleteAll.problem,
-    hasAddressError: ADDRESS_FIELDS.some((name) => form.formState.errors[name]),
+    // The form checks only the fields on screen, so a bad address has to stay there.
+    hasAddressError: addressTexts.some((text) => parseProbeAddress(text).error),
     // A finding about an address is no longer true once that address has been edited.
     check: { ...check, result: check.result?.typedAddresses === typedAddresses ? check.result : null },
     resetAddresses: () =>

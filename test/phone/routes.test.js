@@ -104,6 +104,18 @@ test('with no probe address, New test leads to where it is entered', async () =>
   expect(await screen.findByLabelText('Test file address')).toHaveDisplayValue('');
 });
 
+test('folding Advanced away does not let a bad address replace the saved one', async () => {
+  const testFileUrl = 'https://own.example/file';
+  await app.services.settings.update({ testFileUrl });
+  show('/settings?open=advanced');
+  fireEvent.changeText(await screen.findByLabelText('Test file address'), 'http://own.example/file');
+  fireEvent.press(screen.getByText('Advanced'));
+  fireEvent.press(await screen.findByText('Save'));
+  await screen.findByText(/starts with https|Settings saved/);
+  expect(app.services.settings.store.getState().testFileUrl).toBe(testFileUrl);
+  expect(screen.getByText(/starts with https/)).toBeOnTheScreen();
+});
+
 test('a database that will not open gets a message, and another try', async () => {
   await prepare({ openDatabase: jest.fn(async () => app.db).mockRejectedValueOnce(new Error('locked')) });
   show('/');
