@@ -73,13 +73,15 @@ describe('when the disk is full', () => {
     expect(services.liveRun.store.getState()).toMatchObject({ phase: 'running', saveFailed: true });
 
     expect((await finish()).summary).toBeNull();
-    expect(services.unsavedRuns.getState()[run.id].run.verdict).toBe('no');
+    const unsaved = services.unsavedRuns.getState()[run.id];
+    expect(unsaved.run.verdict).toBe('no');
 
     await limitPages(db, 1000);
     await clock.advance(5000);
     const stored = await services.results.getRun(run.id);
     expect(services.unsavedRuns.getState()).toEqual({});
     expect(stored.run.verdict).toBe('no');
+    expect(unsaved.events).toEqual(stored.events);
     expect(withoutIds(stored.samples)).toEqual(withoutIds((await replay(TROUBLED)).samples));
   });
 

@@ -1,5 +1,5 @@
 import { failedChecks, runChecks } from './checks.js';
-import { findEvents } from './events.js';
+import { findEvents, withEventIds } from './events.js';
 import { computeFigures } from './figures.js';
 import { observe } from './observe.js';
 import { untestedSlots } from './timeSlots.js';
@@ -15,6 +15,7 @@ import { reasonForVerdict, withSwitchFlag } from './words/reasons.js';
 export function conclude({ run, samples, elapsedMs, ending, siteRuns = [] }) {
   const observation = observe({ network: run.network, samples, elapsedMs });
   const figures = computeFigures(observation);
+  const events = findEvents(observation).map((event) => describeEvent(event, run.network));
   const obstacle = obstacleToVerdict(observation, ending);
   const { state, verdict, checks, reason, advice } = obstacle
     ? withoutVerdict(obstacle, run, observation)
@@ -29,7 +30,7 @@ export function conclude({ run, samples, elapsedMs, ending, siteRuns = [] }) {
       endedAt: new Date(Date.parse(run.startedAt) + elapsedMs).toISOString(),
     },
     summary: { runId: run.id, ...figures, checks, advice },
-    events: findEvents(observation).map((event) => describeEvent(event, run.network)),
+    events: withEventIds(run.id, events),
   };
 }
 
@@ -54,6 +55,6 @@ function withVerdict(figures, run, observation, siteRuns) {
     verdict: failedChecks(checks).length === 0 ? 'yes' : 'no',
     checks,
     reason: reasonForVerdict({ checks, figures, observation }),
-    advice: adviceForVerdict({ checks, figures, observation, slotsToTest }),
+    advice: adviceForVerdict({ checks, observation, slotsToTest }),
   };
 }

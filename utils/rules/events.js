@@ -17,6 +17,9 @@ export function findEvents(observation) {
   ].sort((a, b) => a.t - b.t);
 }
 
+export const withEventIds = (runId, events) =>
+  events.map((event, seq) => ({ id: `${runId}:${seq}`, runId, ...event }));
+
 const fromSample = (type) => (source) => ({
   t: source.t,
   type,

@@ -1,3 +1,4 @@
+import { withEventIds } from '../rules/events.js';
 import { insertRows, selectRows } from './rows.js';
 import { RUN_LIST_COLUMNS } from './siteTable.js';
 
@@ -59,7 +60,7 @@ export async function getRun(db, runId) {
   return {
     run,
     summary: summary && JSON.parse(summary.json),
-    events: events.map((event, seq) => ({ id: `${runId}:${seq}`, runId, ...event })),
+    events: withEventIds(runId, events),
     samples: samples.sort((a, b) => a.t - b.t),
   };
 }
