@@ -8,6 +8,7 @@ import { chartShapes } from '../../utils/present/charts/shapes.js';
 import { thinnedLines } from '../../utils/present/charts/thin.js';
 import { eventLine, foldForPaper, logItems } from '../../utils/present/eventRows.js';
 import { reportFileName } from '../../utils/present/fileName.js';
+import { liveView } from '../../utils/present/liveView.js';
 import { reportModel } from '../../utils/present/reportModel.js';
 import { reportSubject, reportText } from '../../utils/present/reportText.js';
 import { peakRows, peakSuggestion } from '../../utils/present/runLabels.js';
@@ -104,6 +105,14 @@ describe('the event log', () => {
     expect(logItems(events, 'drop', [])).toHaveLength(drops.length);
     expect(foldForPaper(events, run, 30).flat()).toHaveLength(events.length);
   });
+});
+
+test.each([
+  [true, fault('refused', 0, 40)],
+  [false, fault('refused', 0, 40, { target: 'latency' })],
+])('Live test says that nothing has answered (%s) under %j', async (isSaid, trouble) => {
+  const { run, samples } = await replay(quick([trouble, { kind: 'stop', at: 20 }]));
+  expect(liveView(run, samples, DEFAULT_UNITS).nothingAnswered).toBe(isSaid);
 });
 
 test('the text summary', async () => {

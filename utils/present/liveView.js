@@ -1,7 +1,7 @@
 import { findEvents } from '../rules/events.js';
 import { LIMITS } from '../rules/limits.js';
 import { observe } from '../rules/observe.js';
-import { isAnswered, isFailure, settledAt } from '../rules/samples.js';
+import { isFailure, settledAt } from '../rules/samples.js';
 import { timeOutside } from '../rules/spans.js';
 import { describeEvent } from '../rules/words/eventDetails.js';
 import { dropCause, NETWORK_NAMES } from '../rules/words/phrases.js';
@@ -31,7 +31,7 @@ export function liveView(run, samples, units) {
     charts,
     readings: charts.map((chart) => readingOf(isElsewhere ? null : newestOf(chart), chart.unit, units)),
     status: statusOf(openDrop, isElsewhere, lastRequest),
-    nothingAnswered: taken.latency.length > 0 && !taken.latency.some(isAnswered),
+    nothingAnswered: observation.nothingAnswered,
     switchNotice: switchNotice(timeline, run.network),
     newestEvents: findEvents(observation)
       .slice(-NEWEST_EVENTS)
