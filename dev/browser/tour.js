@@ -55,7 +55,7 @@ async function storedResults(app, visit) {
   await visit('result-chart-touched', 'Touch a chart');
   await show(`/runs/${runs.bakery.id}`, 'result-no-signal', 'Ready for a card terminal');
   await show(`/runs/${runs.kiosk.id}`, 'result-incomplete', 'The test is incomplete');
-  await show(`/runs/${runs.florist.id}`, 'result-failed', 'The test server failed');
+  await show(`/runs/${runs.florist.id}`, 'result-failed', 'The test server gave no usable answer');
   await show(`/runs/${runs.cafeLunch.id}/events`, 'event-log', 'Show each');
   await app.text('Show each').first().click();
   await visit('event-log-unfolded', 'Hide');

@@ -8,7 +8,7 @@ const OUTCOMES = {
   yes: { tone: 'yes', badge: 'Yes', word: 'YES', headline: 'Ready for a card terminal' },
   no: { tone: 'no', badge: 'No', word: 'NO', headline: 'Not ready for a card terminal' },
   incomplete: { ...NO_VERDICT, badge: 'Incomplete', headline: 'The test is incomplete' },
-  failed: { ...NO_VERDICT, badge: 'Server fault', headline: 'The test server failed' },
+  failed: { ...NO_VERDICT, badge: 'No verdict', headline: 'The test server gave no usable answer' },
   running: { tone: 'muted', badge: 'Not saved yet' },
 };
 
