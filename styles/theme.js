@@ -21,3 +21,8 @@ export function useTextRoom() {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale;
 }
+
+const TWO_COLUMNS_FROM = 300;
+
+/** The flexBasis that puts two items in a row, or one where text has too little room. */
+export const useColumnBasis = () => (useTextRoom() < TWO_COLUMNS_FROM ? '100%' : '40%');

@@ -58,7 +58,6 @@ export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const RADIUS = { control: 12, card: 16, pill: 999 };
 export const TOUCH_TARGET = 44;
 export const CONTENT_WIDTH = 640;
-export const TWO_COLUMNS_FROM = 300;
 
 /** Headers stay on screen, so their text grows no more than this, as in the system's own bars. */
 export const HEADER_TEXT_SCALE = 1.3;

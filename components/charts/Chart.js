@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { themedStyles } from '../../styles/theme.js';
 import { RADIUS, SPACE, TYPE } from '../../styles/tokens.js';
 import { spokenSummary } from '../../utils/present/charts/series.js';
-import { timeAtX, xAtTime } from '../../utils/present/charts/shapes.js';
+import { plotHeight, timeAtX, xAtTime } from '../../utils/present/charts/shapes.js';
 import { Row } from '../ui/layout.js';
 import { Text } from '../ui/Text.js';
-import { Plot, plotHeight } from './Plot.js';
+import { Plot } from './Plot.js';
 import { Reading } from './Reading.js';
 
 /** A titled chart with one `reading` beside the title. With `onPoint`, a touch picks the moment `cursorT`. */

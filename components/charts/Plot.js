@@ -3,7 +3,7 @@ import { memo } from 'react';
 import Svg, { Circle, Path, Text } from 'react-native-svg';
 import { useColors } from '../../styles/theme.js';
 import { FONTS } from '../../styles/tokens.js';
-import { chartShapes, TIME_AXIS_HEIGHT } from '../../utils/present/charts/shapes.js';
+import { chartShapes, plotHeight } from '../../utils/present/charts/shapes.js';
 
 const ELEMENTS = { path: Path, circle: Circle };
 
@@ -18,8 +18,6 @@ const Shape = memo(function Shape({ tag, text, ...props }) {
   const Element = ELEMENTS[tag];
   return <Element {...props} />;
 });
-
-export const plotHeight = ({ height, showsTimeAxis }) => height + (showsTimeAxis ? TIME_AXIS_HEIGHT : 0);
 
 /** Redraws only when its own data has changed. */
 export const Plot = memo(function Plot({ chart, ...options }) {

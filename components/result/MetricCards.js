@@ -1,15 +1,14 @@
-import { useTextRoom } from '../../styles/theme.js';
-import { SPACE, TWO_COLUMNS_FROM } from '../../styles/tokens.js';
+import { useColumnBasis } from '../../styles/theme.js';
+import { SPACE } from '../../styles/tokens.js';
 import { Reading } from '../charts/Reading.js';
 import { Card } from '../ui/Card.js';
 import { Column, Row } from '../ui/layout.js';
 import { Text } from '../ui/Text.js';
 
 export function MetricCards({ metrics }) {
-  const room = useTextRoom();
   const style = {
     flexGrow: 1,
-    flexBasis: room < TWO_COLUMNS_FROM ? '100%' : '40%',
+    flexBasis: useColumnBasis(),
     gap: SPACE.sm,
     padding: SPACE.md,
   };

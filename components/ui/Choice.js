@@ -1,5 +1,5 @@
-import { themedStyles, useTextRoom } from '../../styles/theme.js';
-import { RADIUS, SPACE, TWO_COLUMNS_FROM } from '../../styles/tokens.js';
+import { themedStyles, useColumnBasis } from '../../styles/theme.js';
+import { RADIUS, SPACE } from '../../styles/tokens.js';
 import { Column, Row } from './layout.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
@@ -7,7 +7,7 @@ import { Touchable } from './Touchable.js';
 /** One of a few options, each { value, label, detail? }. */
 export function Choice({ label, options, value, onChange }) {
   const styles = useStyles();
-  const flexBasis = useTextRoom() < TWO_COLUMNS_FROM ? '100%' : '40%';
+  const flexBasis = useColumnBasis();
   return (
     <Column gap="sm">
       <Text variant="label">{label}</Text>

@@ -38,7 +38,7 @@ export function parseRecipients(text) {
   return { value: [...new Set(found.flat())].join(', ') || null };
 }
 
-export const recipientList = (recipients) => recipients?.split(', ') ?? [];
+export const recipientList = (recipients) => recipients.split(', ');
 
 export function requireRecipients(text) {
   const parsed = parseRecipients(text);

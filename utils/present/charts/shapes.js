@@ -6,13 +6,15 @@ import { thinnedLines } from './thin.js';
 
 // Labels live in the gutters, where data cannot run into them.
 const GUTTER = { left: 34, right: 36, top: 6, bottom: 8 };
-export const TIME_AXIS_HEIGHT = 14;
+const TIME_AXIS_HEIGHT = 14;
 const FONT_SIZE = 10;
 const BUCKET_WIDTH = 2;
 
 const snap = (length) => roundTo(length, 1);
 
 const plotWidth = (width) => width - GUTTER.left - GUTTER.right;
+
+export const plotHeight = ({ height, showsTimeAxis }) => height + (showsTimeAxis ? TIME_AXIS_HEIGHT : 0);
 
 export const xAtTime = ({ durationMs }, t, width) => snap(GUTTER.left + (t / durationMs) * plotWidth(width));
 

@@ -1,6 +1,6 @@
 import { PALETTES } from '../../../styles/tokens.js';
 import { spokenSummary } from '../charts/series.js';
-import { chartShapes, TIME_AXIS_HEIGHT } from '../charts/shapes.js';
+import { chartShapes, plotHeight } from '../charts/shapes.js';
 import { STRIP_LEGEND } from '../strip.js';
 import { markup } from './html.js';
 
@@ -14,7 +14,7 @@ const shapeSvg = ({ tag, text, ...props }) =>
 
 export function chartSvg(chart, { units, height, showsTimeAxis }) {
   const shapes = chartShapes(chart, { width: CHART_WIDTH, height, units, colors, showsTimeAxis });
-  const fullHeight = height + (showsTimeAxis ? TIME_AXIS_HEIGHT : 0);
+  const fullHeight = plotHeight({ height, showsTimeAxis });
   return markup`<svg viewBox="0 0 ${CHART_WIDTH} ${fullHeight}" role="img" aria-label="${spokenSummary(chart, units)}">
     ${shapes.map(shapeSvg)}
   </svg>`;
